@@ -1,0 +1,16 @@
+export * from './account';
+export * from './attachment';
+export * from './comment';
+export * from './department';
+export * from './events';
+export * from './joinCode';
+export * from './limits';
+export * from './notice';
+export * from './permissions';
+export * from './push';
+export * from './refusal';
+export * from './search';
+export * from './space';
+export * from './summary';
+export { idSchema } from './request';
+export { textLength, tidyLine } from './text';

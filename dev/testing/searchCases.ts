@@ -1,0 +1,36 @@
+/** One table for the server's search and the phone's, so that both find the same things. */
+export const searchNotices = [
+  { title: 'Exams', body: 'Dates are attached.', fileName: 'Exam_timetable_v2.pdf' },
+  { title: 'Timetable', body: 'Lectures move to the east wing.' },
+  { title: 'Résumé clinic', body: 'Bring a “final” draft to the dean’s office.' },
+  { title: 'PHY-101 tutorial', body: 'For B.Tech and PG students.' },
+  { title: 'C++ workshop', body: 'Attendance was 75% (see C:\\labs).' },
+  { title: '期末考试时间表', body: '' },
+  { title: 'Visit from Łódź', body: 'Meet in Hauptstraße.', fileName: 'Lab #2 [draft].pdf' },
+  { title: 'परीक्षा की तारीख', body: '' },
+];
+
+export const searchCases = [
+  { query: 'timetable', finds: ['Exams', 'Timetable'] },
+  { query: 'time', finds: ['Exams', 'Timetable'] },
+  { query: '  WING   lectures ', finds: ['Timetable'] },
+  { query: 'timetable clinic', finds: [] },
+  { query: 'resume', finds: ['Résumé clinic'] },
+  { query: 'Re\u0301sume\u0301', finds: ['Résumé clinic'] },
+  { query: '"final"', finds: ['Résumé clinic'] },
+  { query: "dean's", finds: ['Résumé clinic'] },
+  { query: 'PHY-101', finds: ['PHY-101 tutorial'] },
+  { query: 'B.Tech', finds: ['PHY-101 tutorial'] },
+  { query: 'PG', finds: ['PHY-101 tutorial'] },
+  { query: 'C++', finds: ['C++ workshop'] },
+  { query: '%', finds: ['C++ workshop'] },
+  { query: '\\', finds: ['C++ workshop'] },
+  { query: '_', finds: ['Exams'] },
+  { query: '考试', finds: ['期末考试时间表'] },
+  { query: 'lodz hauptstrasse', finds: ['Visit from Łódź'] },
+  { query: '#2 [draft]', finds: ['Visit from Łódź'] },
+  { query: 'परीक्षा', finds: ['परीक्षा की तारीख'] },
+  { query: '"exam', finds: [] },
+  { query: 'exams OR clinic', finds: [] },
+  { query: 'exam*', finds: [] },
+];
