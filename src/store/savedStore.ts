@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { oneAtATime } from '../shared/utils/oneAtATime';
+
+interface SavedStoreOptions<State> {
+  name: string;
+  /** Written beside the state. A release that changes the state's shape raises it and migrates. */
+  version: number;
+  empty: State;
+}
+
+/**
+ * A zustand store kept in AsyncStorage. Unlike zustand's `persist`, it writes before it changes
+ * memory, so what a screen shows is on disk, and a failed write reaches the caller.
+ */
+export function createSavedStore<State extends object>({
+  name,
+  version,
+  empty,
+}: SavedStoreOptions<State>) {
+  const useStore = create<State>(() => empty);
+  const inTurn = oneAtATime();
+  let key: string | null = null;
+
+  /** Reads what was saved for an owner, such as an account. Each owner's state is kept apart. */
+  const open = (owner = 'phone') =>
+    inTurn(async () => {
+      const ownersKey = `pinweek/${name}/${owner}`;
+      const saved = await AsyncStorage.getItem(ownersKey);
+      const state: State = saved ? JSON.parse(saved).state : empty;
+      key = ownersKey;
+      useStore.setState(state, true);
+    });
+
+  const save = (change: (state: State) => Partial<State>) =>
+    inTurn(async () => {
+      if (!key) throw new Error(`The ${name} store is not open.`);
+      const state = { ...useStore.getState(), ...change(useStore.getState()) };
+      await AsyncStorage.setItem(key, JSON.stringify({ version, state }));
+      useStore.setState(state, true);
+    });
+
+  /** Empties memory, and leaves the disk for this owner's next `open`. */
+  const close = () =>
+    inTurn(async () => {
+      key = null;
+      useStore.setState(empty, true);
+    });
+
+  return Object.assign(useStore, { open, save, close });
+}
