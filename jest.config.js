@@ -1,0 +1,39 @@
+/** Packages that ship JSX, Flow or ES modules, which Jest must compile. */
+const UNCOMPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@sentry/react-native',
+  '@shopify/react-native-skia',
+  'standard-navigation',
+];
+
+const project = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch,
+  testEnvironment: '<rootDir>/dev/testing/jest/environment.js',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  // The phone's build of axios needs XMLHttpRequest, which Node lacks.
+  moduleNameMapper: { '^axios$': 'axios/dist/node/axios.cjs' },
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/react-native-skia/jestSetup.js',
+    '<rootDir>/dev/testing/jest/nativeModules.ts',
+  ],
+});
+
+const ON_BOTH_PLATFORMS = ['<rootDir>/**/*.test.tsx', '<rootDir>/src/phone/**/*.test.ts'];
+const ON_ONE_PLATFORM = ['<rootDir>/(src|dev/testing)/**/*.test.ts', '<rootDir>/*.test.ts'];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    project('ios', [...ON_BOTH_PLATFORMS, ...ON_ONE_PLATFORM]),
+    project('android', ON_BOTH_PLATFORMS),
+  ],
+};
