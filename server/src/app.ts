@@ -1,0 +1,39 @@
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import { addAccountRoutes } from './account/routes';
+import { authenticate } from './auth/caller';
+import { addAuthRoutes } from './auth/routes';
+import type { Context } from './context';
+import { addDepartmentRoutes } from './departments/routes';
+import { errorHandler } from './http/errorHandler';
+import { refuse } from './http/refusal';
+import { requestLog } from './http/requestLog';
+import { addJoiningRoutes } from './joining/routes';
+import { addNoticeRoutes } from './notices/routes';
+
+export function createApp(context: Context, middleware: RequestHandler[]): Express {
+  const { db, log, settings } = context;
+  const app = express();
+  app.set('trust proxy', settings.trustProxy);
+  // Replies are personal and change by the second, so hashing each one would buy nothing.
+  app.set('etag', false);
+  app.use(requestLog(log), helmet(), ...middleware, express.json({ limit: '100kb' }));
+
+  app.get('/health', async (_req, res) => {
+    await db.run('SELECT 1').catch((cause) => {
+      throw refuse('unavailable', 'The database is not answering.', cause);
+    });
+    res.sendStatus(204);
+  });
+  addAuthRoutes(app, context);
+
+  app.use(authenticate(db));
+  addNoticeRoutes(app, context);
+  addAccountRoutes(app, context);
+  addDepartmentRoutes(app, context);
+  addJoiningRoutes(app, context);
+
+  app.use((_req, _res, next) => next(refuse('not_found', 'There is nothing at this address.')));
+  app.use(errorHandler(log));
+  return app;
+}

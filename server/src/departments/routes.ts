@@ -1,0 +1,33 @@
+import { namedDepartmentSchema, spaceChangesSchema } from '@pinweek/contract';
+import type { IRouter } from 'express';
+import { callerOf } from '../auth/caller';
+import type { Context } from '../context';
+import { spaceParam } from '../http/params';
+import { announce } from '../realtime/changes';
+import { requireDepartmentMember, requireDepartmentStaff } from './access';
+import { createDepartment } from './create';
+import { getDepartment, setSpaceComments } from './queries';
+
+export function addDepartmentRoutes(router: IRouter, { db }: Context): void {
+  router.post('/departments', async (req, res) => {
+    const { name } = namedDepartmentSchema.parse(req.body);
+    const department = await db.transaction((tx) => createDepartment(tx, callerOf(req).id, name));
+    res.status(201).json(department);
+  });
+
+  router.get('/departments/:id', async (req, res) => {
+    const { departmentId } = requireDepartmentMember(req);
+    res.json(await getDepartment(db, departmentId));
+  });
+
+  router.patch('/departments/:id/spaces/:space', async (req, res) => {
+    const { departmentId } = requireDepartmentStaff(req);
+    const space = spaceParam(req);
+    const { commentsEnabled } = spaceChangesSchema.parse(req.body);
+    await db.transaction(async (tx) => {
+      await setSpaceComments(tx, departmentId, space, commentsEnabled);
+      await announce(tx, { type: 'department.changed', departmentId });
+    });
+    res.json(await getDepartment(db, departmentId));
+  });
+}

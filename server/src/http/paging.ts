@@ -1,0 +1,19 @@
+import { idSchema, PAGE_SIZE } from '@pinweek/contract';
+import { refuse } from './refusal';
+
+/** A query asks for one row more than a page, to learn whether another page follows. */
+export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
+
+/** The cursor is the id of the page's last row. */
+export function toPage<Row extends { id: string }>(found: Row[]) {
+  const rows = found.slice(0, PAGE_SIZE);
+  const last = found.length > PAGE_SIZE ? rows.at(-1) : undefined;
+  return { rows, nextCursor: last?.id ?? null };
+}
+
+export function readCursor(cursor: string | undefined): string | null {
+  if (!cursor) return null;
+  const id = idSchema.safeParse(cursor);
+  if (!id.success) throw refuse('invalid_input', 'That page marker is not valid.');
+  return id.data;
+}

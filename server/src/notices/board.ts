@@ -1,0 +1,45 @@
+import { searchTerms, type Actor, type NoticeListQuery } from '@pinweek/contract';
+import type { Db } from '../db/database';
+import { PAGE_QUERY_LIMIT, readCursor, toPage } from '../http/paging';
+import { refuse } from '../http/refusal';
+import { NOTICE_COLUMNS } from './columns';
+
+/** A cursor that names no notice leads to the first page. */
+const NO_NOTICE = '00000000-0000-0000-0000-000000000000';
+
+const containing = (term: string) => `%${term.replace(/[\\%_]/g, '\\$&')}%`;
+
+/**
+ * A `NoticePage` as JSON text. PostgreSQL writes each notice, and it reaches the phone unparsed:
+ * this is the busiest read, and parsing it only to write it again would be most of its cost.
+ */
+export async function readBoardJson(
+  db: Db,
+  reader: Actor,
+  query: NoticeListQuery,
+): Promise<string> {
+  const space = query.space ?? reader.space;
+  if (reader.space && space !== reader.space) {
+    throw refuse('forbidden', 'You can only read the board of your own space.');
+  }
+
+  const patterns = searchTerms(query.q ?? '').map(containing);
+  const found = await db.rows<{ id: string; json: string }>(
+    `SELECT notice.id, row_to_json(notice)::text AS json
+     FROM (
+       SELECT ${NOTICE_COLUMNS}
+       FROM notices n
+       WHERE can_see(n, $2, $3)
+         AND n.search_text LIKE ALL ($4)
+         AND (n.created_at, n.id)
+           < (coalesce((SELECT created_at FROM notices WHERE id = $5), 'infinity'), $5)
+       ORDER BY n.created_at DESC, n.id DESC
+       LIMIT ${PAGE_QUERY_LIMIT}
+     ) notice`,
+    [reader.id, reader.departmentId, space, patterns, readCursor(query.cursor) ?? NO_NOTICE],
+  );
+
+  const { rows, nextCursor } = toPage(found);
+  const notices = rows.map((row) => row.json).join(',');
+  return `{"notices":[${notices}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+}

@@ -1,0 +1,57 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Actor, NewNotice, Notice, NoticeChanges } from '@pinweek/contract';
+import type { Db } from '../db/database';
+import { refuse } from '../http/refusal';
+import { announce } from '../realtime/changes';
+import { eraseNotices, findOwnNotice, insertNotice, saveNotice } from './queries';
+
+/** A repeat changes nothing, and gives its author the notice as it now stands. */
+export async function postNotice(
+  tx: Db,
+  author: Actor,
+  draft: NewNotice,
+): Promise<{ notice: Notice; isNew: boolean }> {
+  if (draft.departmentId !== author.departmentId) {
+    throw refuse('forbidden', "This notice was written for a department that you're not in.");
+  }
+
+  const isNew = await insertNotice(tx, author.id, draft);
+  const notice = await findOwnNotice(tx, author.id, draft);
+  if (!notice) throw refuse('conflict', 'Another notice already has this id.');
+
+  if (isNew) await announce(tx, { type: 'notice.created', noticeId: notice.id });
+  return { notice, isNew };
+}
+
+/** What makes a notice read "Edited" when it changes. */
+const contentOf = ({ title, body, spaces, attachment }: Notice) => [
+  title,
+  body,
+  spaces,
+  attachment?.fileKey,
+];
+
+/** Lock the notice first. */
+export async function editNotice(tx: Db, notice: Notice, changes: NoticeChanges): Promise<Notice> {
+  const edited = {
+    ...notice,
+    title: changes.title ?? notice.title,
+    body: changes.body ?? notice.body,
+    spaces: changes.spaces ?? notice.spaces,
+    commentsEnabled: changes.commentsEnabled ?? notice.commentsEnabled,
+  };
+  if (isDeepStrictEqual(edited, notice)) return notice;
+
+  if (!isDeepStrictEqual(contentOf(edited), contentOf(notice))) {
+    edited.editedAt = new Date().toISOString();
+  }
+  await saveNotice(tx, edited);
+  await announce(tx, { type: 'notice.updated', noticeId: notice.id, formerSpaces: notice.spaces });
+  return edited;
+}
+
+/** Lock the notice first. */
+export async function deleteNotice(tx: Db, notice: Notice): Promise<void> {
+  await eraseNotices(tx, [notice.id], 'deleted');
+  await announce(tx, { type: 'notice.removed', noticeId: notice.id });
+}

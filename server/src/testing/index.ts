@@ -1,0 +1,4 @@
+export * from './boards';
+export * from './http';
+export * from './people';
+export * from './server';
