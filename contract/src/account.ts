@@ -74,15 +74,20 @@ const memberNumberSchema = lineOfText({
   max: MAX_LENGTH.memberNumber,
 });
 
-export const displayNameSchema = lineOfText({
+const displayNameSchema = lineOfText({
   label: 'Your name',
   min: 1,
   max: MAX_LENGTH.displayName,
 });
 
+const roleSchema = z.enum(['staff', 'student'], 'Choose staff or student.');
+
+/** What a new user gives before anything else. */
+export const firstProfileSchema = requestOf({ displayName: displayNameSchema, role: roleSchema });
+
 export const profileChangesSchema = requestOf({
   displayName: displayNameSchema.optional(),
-  role: z.enum(['staff', 'student'], 'Choose staff or student.').optional(),
+  role: roleSchema.optional(),
   pushEnabled: switchSchema.optional(),
   phone: phoneSchema.transform(nullIfBlank).nullish(),
   memberNumber: memberNumberSchema.transform(nullIfBlank).nullish(),

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
+import { throwStorageError } from '../shared/utils/errors';
 import { oneAtATime } from '../shared/utils/oneAtATime';
 
 interface SavedStoreOptions<State> {
@@ -36,7 +37,7 @@ export function createSavedStore<State extends object>({
     inTurn(async () => {
       if (!key) throw new Error(`The ${name} store is not open.`);
       const state = { ...useStore.getState(), ...change(useStore.getState()) };
-      await AsyncStorage.setItem(key, JSON.stringify({ version, state }));
+      await AsyncStorage.setItem(key, JSON.stringify({ version, state })).catch(throwStorageError);
       useStore.setState(state, true);
     });
 

@@ -1,0 +1,15 @@
+import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { colors, radius, shadows, spacing } from '../theme';
+
+/** For a card that can be pressed. */
+export const cardStyle: ViewStyle = {
+  gap: spacing.small,
+  padding: 14,
+  borderRadius: radius.card,
+  backgroundColor: colors.card,
+  boxShadow: shadows.card,
+};
+
+export function Card({ style, ...props }: ViewProps) {
+  return <View style={[cardStyle, style]} {...props} />;
+}

@@ -1,0 +1,9 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ViewProps } from 'react-native';
+import { gradient } from '../theme';
+
+export function Gradient(props: ViewProps) {
+  return (
+    <LinearGradient colors={gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} {...props} />
+  );
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, sizes, spacing } from '../theme';
+import { Gradient } from './Gradient';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface TitleBarProps {
+  title: string;
+  /** The button that leaves the screen. A tab has none. */
+  exit?: 'back' | 'close';
+  /** Replaces going back. */
+  onExit?(): void;
+  /** A glass `IconButton`. */
+  action?: ReactNode;
+}
+
+/** The title pill between two round buttons. On its own, it heads a dark screen. */
+export function TitleBar({ title, exit, onExit, action }: TitleBarProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>
+        {exit && (
+          <IconButton
+            icon={exit}
+            label={t(`common.${exit}`)}
+            variant="glass"
+            onPress={onExit ?? navigation.goBack}
+          />
+        )}
+      </View>
+      <View style={styles.pill}>
+        <Text
+          role="heading"
+          variant="bodyStrong"
+          color={colors.white}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Text>
+      </View>
+      <View style={styles.side}>{action}</View>
+    </View>
+  );
+}
+
+/** The gradient at the top of a screen, clear of the status bar. */
+export function HeaderBand({ children }: { children: ReactNode }) {
+  const { top } = useSafeAreaInsets();
+  return <Gradient style={[styles.band, { paddingTop: top + spacing.small }]}>{children}</Gradient>;
+}
+
+export function Header({ children, ...titleBar }: TitleBarProps & { children?: ReactNode }) {
+  return (
+    <HeaderBand>
+      <TitleBar {...titleBar} />
+      {children}
+    </HeaderBand>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {
+    gap: spacing.gap,
+    padding: spacing.page,
+    borderBottomLeftRadius: radius.header,
+    borderBottomRightRadius: radius.header,
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.small,
+  },
+  side: { minWidth: sizes.touch, minHeight: sizes.touch },
+  pill: {
+    flexShrink: 1,
+    paddingHorizontal: spacing.page,
+    paddingVertical: 7,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.glassLine,
+  },
+});

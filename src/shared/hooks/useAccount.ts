@@ -1,0 +1,64 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { currentSession } from '../../store/session';
+import { showToast } from '../../store/toast';
+import { tokenRefused } from '../api/http';
+import { t } from '../i18n';
+import { fetchMe, requestCode, revokeToken, updateMe, verifyCode } from '../services/account';
+import { beginSession, endSession, updateSessionUser } from '../session';
+import type { User } from '@pinweek/contract';
+import { queryClient } from '../api/queryClient';
+import { useServerEvent } from './useServerEvent';
+
+const ME = ['me'];
+
+export function useRequestCode() {
+  return useMutation({ mutationFn: requestCode });
+}
+
+export function useVerifyCode() {
+  return useMutation({ mutationFn: verifyCode, onSuccess: beginSession });
+}
+
+/** For any call that answers with the changed user. */
+export function useUserMutation<Input = void>(call: (input: Input) => Promise<User>) {
+  return useMutation({
+    mutationFn: call,
+    onSuccess: async (user) => {
+      // A refresh that set out before this call would bring the old user back.
+      await queryClient.cancelQueries({ queryKey: ME });
+      await updateSessionUser(user);
+    },
+  });
+}
+
+export function useUpdateProfile() {
+  return useUserMutation(updateMe);
+}
+
+/** Signs out at once, with or without a connection: the phone forgets its token either way. */
+export async function signOut(): Promise<void> {
+  void Promise.allSettled([revokeToken()]);
+  await endSession();
+}
+
+function endRefusedSession(token: string): void {
+  if (token !== currentSession()?.token) return;
+  showToast(t('signIn.lapsed'));
+  void endSession();
+}
+
+/** Keeps the signed-in user in step with the server, and ends a sign-in that it no longer accepts. */
+export function useAccountSync(): void {
+  const { refetch } = useQuery({
+    queryKey: ME,
+    queryFn: async ({ signal }) => {
+      const user = await fetchMe();
+      if (!signal.aborted) await updateSessionUser(user);
+      return user;
+    },
+  });
+
+  useServerEvent('account.changed', () => refetch());
+  useEffect(() => tokenRefused.listen(endRefusedSession), []);
+}

@@ -1,0 +1,4 @@
+export { common } from './common';
+export { settings } from './settings';
+export { signIn } from './signIn';
+export { time } from './time';

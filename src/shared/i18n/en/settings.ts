@@ -1,0 +1,3 @@
+export const settings = {
+  signOut: 'Sign out',
+} as const;

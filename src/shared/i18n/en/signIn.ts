@@ -1,0 +1,31 @@
+export const signIn = {
+  tagline: "Your department's notices, this week",
+  lapsed: 'Your sign-in has ended. Sign in again.',
+  email: {
+    title: 'Sign in',
+    intro: "We'll email you a code. There is no password.",
+    label: 'Email',
+    placeholder: 'you@example.edu',
+    send: 'Send code',
+  },
+  code: {
+    title: 'Check your email',
+    intro: 'We sent a 6-digit code to {{email}}',
+    label: 'Sign-in code',
+    submit: 'Sign in',
+    changeEmail: 'Change email',
+    resend: 'Resend code',
+    resendIn: 'Resend in {{wait}}',
+    resent: 'We sent a new code.',
+  },
+  welcome: {
+    title: 'Tell us who you are',
+    intro: 'Your name appears on your notices and comments.',
+    name: 'Your name',
+    staff: "I'm staff",
+    staffHint: 'Create a department and post notices',
+    student: "I'm a student",
+    studentHint: 'Join with a QR code. Alumni too',
+    otherAccount: 'Use another email',
+  },
+} as const;

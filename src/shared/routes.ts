@@ -1,0 +1,41 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Notice, Space } from '@pinweek/contract';
+
+export type TabRoutes = {
+  Board: undefined;
+  Search: undefined;
+  Moderation: undefined;
+  Summary: undefined;
+  Settings: undefined;
+};
+
+/** Every screen and what it is opened with. Features reach each other only through these names. */
+export type StackRoutes = {
+  SignIn: undefined;
+  Welcome: undefined;
+
+  CreateDepartment: undefined;
+  Join: undefined;
+  QrCodes: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Notice: { noticeId: string };
+
+  Compose: { mode: 'new'; space?: Space } | { mode: 'edit' | 'postAgain'; notice: Notice };
+
+  Scanner: undefined;
+
+  PendingSync: undefined;
+
+  Members: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- this is how useNavigation learns the routes
+    interface RootParamList extends StackRoutes {}
+  }
+}

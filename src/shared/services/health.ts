@@ -1,0 +1,3 @@
+import { http } from '../api/http';
+
+export const checkHealth = () => http.get<void>('/health');
