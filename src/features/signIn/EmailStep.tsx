@@ -1,0 +1,43 @@
+import { codeRequestSchema } from '@pinweek/contract';
+import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '../../shared/components/SubmitButton';
+import { TextField } from '../../shared/components/TextField';
+import { useRequestCode } from '../../shared/hooks/useAccount';
+import { useFormCheck } from '../../shared/hooks/useFormCheck';
+import { BrandPage } from './BrandPage';
+
+interface Props {
+  email: string;
+  onType(email: string): void;
+  onSent(email: string): void;
+}
+
+export function EmailStep({ email, onType, onSent }: Props) {
+  const { t } = useTranslation();
+  const request = useRequestCode();
+  const form = useFormCheck(codeRequestSchema, { email });
+
+  function send() {
+    if (request.isPending) return;
+    form.submit((valid) => request.mutate(valid.email, { onSuccess: () => onSent(valid.email) }));
+  }
+
+  return (
+    <BrandPage title={t('signIn.email.title')} intro={t('signIn.email.intro')}>
+      <TextField
+        label={t('signIn.email.label')}
+        placeholder={t('signIn.email.placeholder')}
+        value={email}
+        error={form.errors.email}
+        onChangeText={onType}
+        onSubmitEditing={send}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+      />
+      <SubmitButton label={t('signIn.email.send')} mutation={request} onPress={send} />
+    </BrandPage>
+  );
+}

@@ -1,0 +1,26 @@
+/** What runs behind the screens. Each component draws nothing, and lives as long as its name says. */
+import { useAccountSync } from '../shared/hooks/useAccount';
+import { useConnectionWatch } from '../shared/hooks/useConnectionWatch';
+import { useLiveDepartment } from '../shared/hooks/useDepartment';
+import { useSocket } from '../shared/hooks/useSocket';
+
+/** Signed in or not. Unlike the others, it cannot navigate. */
+export function AppServices() {
+  useConnectionWatch();
+  return null;
+}
+
+export function SignedInServices({ token }: { token: string }) {
+  useAccountSync();
+  useSocket(token);
+  return null;
+}
+
+export function MemberServices() {
+  useLiveDepartment();
+  return null;
+}
+
+export function StaffServices() {
+  return null;
+}
