@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Notice, Space } from '@pinweek/contract';
+import type { MemberGroup, Notice, Space } from '@pinweek/contract';
 
 export type TabRoutes = {
   Board: undefined;
@@ -18,6 +18,9 @@ export type StackRoutes = {
   CreateDepartment: undefined;
   Join: undefined;
   QrCodes: undefined;
+  QrCode: { space: Space };
+  /** Settings for a user with no department, who has no tabs. */
+  Account: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Notice: { noticeId: string };
@@ -28,7 +31,9 @@ export type StackRoutes = {
 
   PendingSync: undefined;
 
-  Members: undefined;
+  Members: { group?: MemberGroup } | undefined;
+  InviteColleague: undefined;
+  DeleteDepartment: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
