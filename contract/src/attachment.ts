@@ -1,4 +1,5 @@
-import { MB } from './limits';
+import { MAX_LENGTH, MB } from './limits';
+import { lineOfText } from './text';
 
 export type AttachmentKind = 'pdf' | 'image' | 'audio' | 'video';
 
@@ -21,6 +22,12 @@ export const MAX_ATTACHMENT_BYTES: Record<AttachmentKind, number> = {
   video: 100 * MB,
 };
 
+export const fileNameSchema = lineOfText({
+  label: "The file's name",
+  min: 0,
+  max: MAX_LENGTH.fileName,
+});
+
 const KIND_NAMES: Record<AttachmentKind, string> = {
   pdf: 'PDF',
   image: 'image',
@@ -33,6 +40,8 @@ const limitOf = (kind: AttachmentKind) => `${MAX_ATTACHMENT_BYTES[kind] / MB} MB
 /** The phone and the server refuse a file in the same words. */
 export const fileRefusals = {
   empty: 'This file is empty.',
+  damaged:
+    'This file is damaged or incomplete. Save or download it again, then attach the new copy.',
   unsupported:
     `This type of file can't be attached. Use a PDF (up to ${limitOf('pdf')}), ` +
     `a JPEG, PNG or WebP image (${limitOf('image')}), ` +
@@ -40,4 +49,7 @@ export const fileRefusals = {
     `or an MP4, MOV or WebM video (${limitOf('video')}).`,
   tooLarge: (kind: AttachmentKind) =>
     `This ${KIND_NAMES[kind]} is too large. The limit is ${limitOf(kind)}.`,
+  tooLargeForAnyKind:
+    `This file is too large. The limit is ${limitOf('video')} for a video, ` +
+    `${limitOf('pdf')} for a PDF, ${limitOf('audio')} for audio and ${limitOf('image')} for an image.`,
 };

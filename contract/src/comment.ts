@@ -35,7 +35,7 @@ export interface ModerationRow extends Comment {
 }
 
 export interface Moderation {
-  /** Reported comments that staff have not yet hidden, restored or deleted: most reported first, one page. */
+  /** Comments with a report that staff have not yet acted on: most reported first, one page. */
   reported: ModerationRow[];
   reportedTotal: number;
   /** One page of the newest other comments. */

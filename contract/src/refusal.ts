@@ -13,6 +13,7 @@ export type RefusalCode =
   | 'join_code_replaced'
   | 'too_large'
   | 'unsupported_file'
+  | 'bad_range'
   | 'too_many_requests'
   | 'unavailable'
   | 'storage_full'

@@ -8,8 +8,10 @@ CREATE TABLE uploads (
   size_bytes   integer NOT NULL CHECK (size_bytes > 0),
   mime         text NOT NULL,
   duration_sec integer,
-  created_at   timestamptz NOT NULL DEFAULT now()
+  -- When the file may be deleted. Null while a notice carries it.
+  discard_at   timestamptz DEFAULT now() + interval '24 hours'
 );
+CREATE INDEX uploads_to_discard ON uploads (discard_at) WHERE discard_at IS NOT NULL;
 CREATE INDEX uploads_by_uploader ON uploads (uploader_id);
 
 CREATE TABLE notices (
@@ -43,6 +45,18 @@ CREATE INDEX notices_on_the_board ON notices (department_id, created_at, id)
 CREATE INDEX notices_to_expire ON notices (expires_at) WHERE status = 'active';
 CREATE INDEX notices_by_department ON notices (department_id, created_at);
 CREATE INDEX notices_by_author ON notices (author_id);
+
+-- However a notice lets go of its file, be it by an edit, by expiring or with its department.
+CREATE FUNCTION discard_file() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE uploads
+  SET discard_at = '-infinity'
+  WHERE file_key = OLD.file_key AND file_key IS DISTINCT FROM NEW.file_key;
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER discard_file AFTER UPDATE OF file_key OR DELETE ON notices
+  FOR EACH ROW EXECUTE FUNCTION discard_file();
 
 -- The one rule for who can see a notice. A member with no space is staff.
 -- PostgreSQL inlines these functions, so queries that call them use the indexes above.

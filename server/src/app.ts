@@ -3,13 +3,17 @@ import helmet from 'helmet';
 import { addAccountRoutes } from './account/routes';
 import { authenticate } from './auth/caller';
 import { addAuthRoutes } from './auth/routes';
+import { addCommentRoutes } from './comments/routes';
 import type { Context } from './context';
 import { addDepartmentRoutes } from './departments/routes';
+import { addFileRoutes } from './files/routes';
 import { errorHandler } from './http/errorHandler';
 import { refuse } from './http/refusal';
 import { requestLog } from './http/requestLog';
 import { addJoiningRoutes } from './joining/routes';
+import { addModerationRoutes } from './moderation/routes';
 import { addNoticeRoutes } from './notices/routes';
+import { addReactionRoutes } from './reactions/routes';
 
 export function createApp(context: Context, middleware: RequestHandler[]): Express {
   const { db, log, settings } = context;
@@ -29,6 +33,10 @@ export function createApp(context: Context, middleware: RequestHandler[]): Expre
 
   app.use(authenticate(db));
   addNoticeRoutes(app, context);
+  addFileRoutes(app, context);
+  addCommentRoutes(app, context);
+  addReactionRoutes(app, context);
+  addModerationRoutes(app, context);
   addAccountRoutes(app, context);
   addDepartmentRoutes(app, context);
   addJoiningRoutes(app, context);

@@ -14,6 +14,10 @@ import { announce } from './realtime/changes';
 import { throttleByKey } from './realtime/throttle';
 import type { Settings } from './settings';
 
+/** Node's own five minutes would cut a large upload on a poor link. Only a stalled one is cut. */
+const LONGEST_REQUEST_MS = 3 * 60 * 60_000;
+const LONGEST_SILENCE_MS = 60_000;
+
 /** What an entry point hands in. */
 interface ServerOptions {
   settings: Settings;
@@ -43,6 +47,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const context: Context = { settings, db, log, mailer, newSignInCode, countsChanged: counts.call };
 
   const http = createServer(createApp(context, middleware));
+  http.requestTimeout = LONGEST_REQUEST_MS;
+  http.timeout = LONGEST_SILENCE_MS;
   await once(http.listen(settings.port, settings.host), 'listening');
 
   async function close() {

@@ -15,6 +15,7 @@ const STATUS: Record<RefusalCode, number> = {
   join_code_replaced: 410,
   too_large: 413,
   unsupported_file: 415,
+  bad_range: 416,
   too_many_requests: 429,
   server_error: 500,
   unavailable: 503,

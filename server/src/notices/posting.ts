@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Actor, NewNotice, Notice, NoticeChanges } from '@pinweek/contract';
 import type { Db } from '../db/database';
+import { claimUpload } from '../files/queries';
 import { refuse } from '../http/refusal';
 import { announce } from '../realtime/changes';
 import { eraseNotices, findOwnNotice, insertNotice, saveNotice } from './queries';
@@ -18,8 +19,13 @@ export async function postNotice(
   const isNew = await insertNotice(tx, author.id, draft);
   const notice = await findOwnNotice(tx, author.id, draft);
   if (!notice) throw refuse('conflict', 'Another notice already has this id.');
+  if (!isNew) return { notice, isNew };
 
-  if (isNew) await announce(tx, { type: 'notice.created', noticeId: notice.id });
+  if (draft.fileKey) {
+    notice.attachment = await claimUpload(tx, author.id, draft.fileKey);
+    await saveNotice(tx, notice);
+  }
+  await announce(tx, { type: 'notice.created', noticeId: notice.id });
   return { notice, isNew };
 }
 
@@ -31,13 +37,29 @@ const contentOf = ({ title, body, spaces, attachment }: Notice) => [
   attachment?.fileKey,
 ];
 
+async function attachmentAfter(
+  tx: Db,
+  editor: Actor,
+  { attachment }: Notice,
+  { fileKey }: NoticeChanges,
+) {
+  if (fileKey === undefined || fileKey === attachment?.fileKey) return attachment;
+  return fileKey === null ? null : claimUpload(tx, editor.id, fileKey);
+}
+
 /** Lock the notice first. */
-export async function editNotice(tx: Db, notice: Notice, changes: NoticeChanges): Promise<Notice> {
+export async function editNotice(
+  tx: Db,
+  editor: Actor,
+  notice: Notice,
+  changes: NoticeChanges,
+): Promise<Notice> {
   const edited = {
     ...notice,
     title: changes.title ?? notice.title,
     body: changes.body ?? notice.body,
     spaces: changes.spaces ?? notice.spaces,
+    attachment: await attachmentAfter(tx, editor, notice, changes),
     commentsEnabled: changes.commentsEnabled ?? notice.commentsEnabled,
   };
   if (isDeepStrictEqual(edited, notice)) return notice;

@@ -12,7 +12,8 @@ export type Change =
   | { type: 'notice.updated'; noticeId: string; formerSpaces: Space[] }
   | { type: 'notice.removed'; noticeId: string }
   | { type: 'counts.changed'; noticeId: string }
-  | { type: 'comment.changed'; noticeId: string; commentId: string }
+  /** `staffOnly`: its reports changed, and nothing that a student sees. */
+  | { type: 'comment.changed'; noticeId: string; commentId: string; staffOnly?: boolean }
   /** The user's profile, membership or invitations changed, or the account was deleted. */
   | { type: 'account.changed'; userId: string }
   /** One of the user's sessions ended, or its push registration changed. */

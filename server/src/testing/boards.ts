@@ -44,6 +44,13 @@ export async function boardWithNotice(fields = {}) {
   return { ...board, notice: await board.staff.postNotice(fields) };
 }
 
+/** As `boardWithNotice`, with a comment by `student` and a `classmate` who can read it. */
+export async function boardWithComment() {
+  const board = await boardWithNotice();
+  const comment = await board.student.comment(board.notice, 'Which room?');
+  return { ...board, comment, classmate: await board.addStudent('ug') };
+}
+
 /** Makes it as if the notice had been posted that much earlier: `age(notice, '7 days')`. */
 export function age(notice, interval) {
   return db.run(

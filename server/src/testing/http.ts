@@ -10,9 +10,12 @@ export function httpClient(token, { url } = server) {
   const fetchPath = (path, init = {}) =>
     fetch(url + path, { ...init, headers: { ...authorization, ...init.headers } });
 
-  async function send(method, path, json) {
-    const headers = { 'content-type': 'application/json' };
-    const reply = await fetchPath(path, { method, headers, body: JSON.stringify(json) });
+  async function send(method, path, body) {
+    const json = { headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) };
+    const reply = await fetchPath(path, {
+      method,
+      ...(body instanceof FormData ? { body } : json),
+    });
     return { status: reply.status, body: reply.status === 204 ? undefined : await reply.json() };
   }
 

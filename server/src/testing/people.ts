@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sample } from '../files/testing/samples';
 import { httpClient, signedOut } from './http';
 import { lastCodeFor, server } from './server';
 
@@ -22,6 +23,19 @@ function person(session, through = server) {
     };
   }
 
+  /** Uploads a file of dev/testing/samples, or else the given bytes. */
+  function upload(name = 'timetable.pdf', bytes = sample(name)) {
+    const form = new FormData();
+    form.set('name', name);
+    form.set('file', new Blob([bytes]));
+    return http.post('/uploads', form);
+  }
+
+  async function postFile(name, bytes) {
+    const { fileKey } = await upload(name, bytes);
+    return http.post('/notices', await draft({ fileKey }));
+  }
+
   const page = (query = {}) => http.get(`/notices?${new URLSearchParams(query)}`);
 
   return {
@@ -42,6 +56,17 @@ function person(session, through = server) {
     deleteNotice: (notice) => http.delete(`/notices/${notice.id}`),
     view: (notice) => http.post(`/notices/${notice.id}/view`),
     download: (notice) => http.post(`/notices/${notice.id}/download`),
+    upload,
+    postFile,
+    react: (notice, emoji) => http.post(`/notices/${notice.id}/reactions`, { emoji }),
+    comment: (notice, text = 'Which room?', id = randomUUID()) =>
+      http.post(`/notices/${notice.id}/comments`, { id, text }),
+    comments: async (notice) => (await http.get(`/notices/${notice.id}/comments`)).comments,
+    deleteComment: (comment) => http.delete(`/comments/${comment.id}`),
+    report: (comment) => http.post(`/comments/${comment.id}/report`),
+    hide: (comment) => http.post(`/comments/${comment.id}/hide`),
+    restore: (comment) => http.post(`/comments/${comment.id}/restore`),
+    moderation: () => http.get('/moderation'),
   };
 }
 

@@ -1,0 +1,80 @@
+/** MP4, MOV and M4A files are trees of boxes: a size, a four-letter type, then the content. */
+import { damagedFile } from '../refusals';
+import type { ByteRange, PatchableFile } from './patchableFile';
+
+const HEADER_BYTES = 8;
+const LONG_HEADER_BYTES = 16;
+const SIZE_RUNS_TO_END = 0;
+const SIZE_IS_64_BIT = 1;
+
+/** Far above what a recording of the largest accepted size holds. They bound the work on a bad file. */
+const MAX_BOXES = 100_000;
+const MAX_CONTENT_BYTES = 2 * 1024 * 1024;
+
+/** The top-level boxes that a player needs. */
+export const PLAYBACK_BOXES = ['ftyp', 'moov', 'mdat', 'moof', 'mfra', 'sidx', 'ssix', 'styp'];
+
+export interface Box extends ByteRange {
+  type: string;
+  contentStart: number;
+}
+
+async function readBox(file: PatchableFile, start: number, parentEnd: number): Promise<Box> {
+  const header = await file.read(start, LONG_HEADER_BYTES);
+  const size = header.readUInt32BE(0);
+  const type = header.toString('latin1', 4, 8);
+  const box = { type, start, contentStart: start + HEADER_BYTES, end: start + size };
+
+  if (size === SIZE_RUNS_TO_END) box.end = parentEnd;
+  if (size === SIZE_IS_64_BIT) {
+    box.contentStart = start + LONG_HEADER_BYTES;
+    box.end = start + Number(header.readBigUInt64BE(HEADER_BYTES));
+  }
+
+  if (box.contentStart <= box.end && box.end <= parentEnd) return box;
+  if (PLAYBACK_BOXES.includes(type)) throw damagedFile();
+  // Some cameras append data of their own that is no box. Players skip it like free space.
+  return { ...box, type: 'free', end: parentEnd };
+}
+
+export async function boxesIn(
+  file: PatchableFile,
+  parent: Pick<Box, 'contentStart' | 'end'>,
+): Promise<Box[]> {
+  const boxes: Box[] = [];
+  let position = parent.contentStart;
+  while (position + HEADER_BYTES <= parent.end) {
+    if (boxes.length === MAX_BOXES) throw damagedFile();
+    const box = await readBox(file, position, parent.end);
+    boxes.push(box);
+    position = box.end;
+  }
+  return boxes;
+}
+
+/** Follows a path of box types that the format requires to be there. */
+export async function boxAt(file: PatchableFile, parent: Box, path: string[]): Promise<Box> {
+  let box = parent;
+  for (const type of path) box = pickBox(await boxesIn(file, box), type);
+  return box;
+}
+
+export function pickBox(boxes: Box[], ...types: string[]): Box {
+  const box = boxes.find(({ type }) => types.includes(type));
+  if (!box) throw damagedFile();
+  return box;
+}
+
+export function contentOf(file: PatchableFile, box: Box): Promise<Buffer> {
+  const length = box.end - box.contentStart;
+  if (length > MAX_CONTENT_BYTES) throw damagedFile();
+  return file.read(box.contentStart, length);
+}
+
+/** Turns a box into empty free space of the same size, so that no offset in the file moves. */
+export function blankBox(file: PatchableFile, box: Box): Promise<void> {
+  const header = Buffer.alloc(HEADER_BYTES);
+  header.writeUInt32BE(box.end - box.start);
+  header.write('free', 4, 'latin1');
+  return file.blank(box, header);
+}

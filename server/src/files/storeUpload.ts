@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { open, rename, rm } from 'node:fs/promises';
+import type { IncomingMessage } from 'node:http';
+import { join } from 'node:path';
+import type { Attachment } from '@pinweek/contract';
+import type { Context } from '../context';
+import { refuse } from '../http/refusal';
+import { prepareFile } from './prepareFile';
+import { insertUpload } from './queries';
+import { receiveFile } from './receiveFile';
+
+const STORAGE_FULL = 'The server has no room for more files. Tell whoever runs Pinweek for you.';
+
+function isVolumeFull(error: unknown) {
+  const { code } = error as NodeJS.ErrnoException;
+  return code === 'ENOSPC' || code === 'EDQUOT';
+}
+
+async function flushToDisk(path: string) {
+  const handle = await open(path);
+  await handle.sync().finally(() => handle.close());
+}
+
+/**
+ * The file is safely on disk before its row exists, so no notice can lack its file. A failure
+ * leaves nothing behind, and what a crash leaves is swept.
+ */
+export async function storeUpload(
+  { db, settings }: Context,
+  uploaderId: string,
+  req: IncomingMessage,
+): Promise<Attachment> {
+  const id = randomUUID();
+  const partPath = join(settings.filesDir, `${id}.part`);
+  let path = partPath;
+  try {
+    const givenName = await receiveFile(req, partPath);
+    const { extension, ...facts } = await prepareFile(partPath);
+    const fileKey = `${id}.${extension}`;
+
+    await rename(partPath, join(settings.filesDir, fileKey));
+    path = join(settings.filesDir, fileKey);
+    await Promise.all([flushToDisk(path), flushToDisk(settings.filesDir)]);
+
+    const name = givenName || `Attachment.${extension}`;
+    return await insertUpload(db, uploaderId, { ...facts, fileKey, name });
+  } catch (error) {
+    await rm(path, { force: true });
+    throw isVolumeFull(error) ? refuse('storage_full', STORAGE_FULL, error) : error;
+  }
+}
