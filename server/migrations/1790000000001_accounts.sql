@@ -11,6 +11,8 @@ CREATE TABLE users (
   id                uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   email             text NOT NULL UNIQUE CHECK (email = lower(email)),
   display_name      text CHECK (char_length(display_name) BETWEEN 1 AND 60),
+  -- The name after the contract's foldForSearch(), for sorting and finding members.
+  folded_name       text NOT NULL DEFAULT '',
   role              text CHECK (role IN ('staff', 'student')),
   phone             text,
   member_number     text,
@@ -28,7 +30,7 @@ CREATE TABLE users (
   CONSTRAINT exactly_the_students_of_a_department_have_a_space
     CHECK ((space IS NOT NULL) = (department_id IS NOT NULL AND role = 'student'))
 );
-CREATE INDEX users_by_space ON users (department_id, space);
+CREATE INDEX users_by_space ON users (department_id, space, folded_name, id);
 
 -- One row an address, with or without an account. The limits on sign-in are counted here.
 CREATE TABLE sign_in_codes (

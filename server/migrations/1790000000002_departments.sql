@@ -3,7 +3,7 @@
 CREATE TABLE departments (
   id         uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name       text NOT NULL CHECK (char_length(name) BETWEEN 3 AND 80),
-  owner_id   uuid NOT NULL UNIQUE,
+  owner_id   uuid NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now(),
   CONSTRAINT the_owner_is_a_member
     FOREIGN KEY (owner_id, id) REFERENCES users (id, department_id) DEFERRABLE INITIALLY DEFERRED

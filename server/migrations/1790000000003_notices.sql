@@ -18,6 +18,8 @@ CREATE TABLE notices (
   id               uuid PRIMARY KEY,
   department_id    uuid NOT NULL REFERENCES departments ON DELETE CASCADE,
   spaces           text[] NOT NULL CHECK (spaces <> '{}' AND spaces <@ '{ug,pg,alumni}'),
+  -- The spaces that it was posted to, once an edit may have changed them. Only they get a push.
+  first_spaces     text[],
   author_id        uuid REFERENCES users ON DELETE SET NULL,
   title            text NOT NULL CHECK (char_length(title) <= 120),
   body             text NOT NULL CHECK (char_length(body) <= 5000),

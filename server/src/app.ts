@@ -10,10 +10,14 @@ import { addFileRoutes } from './files/routes';
 import { errorHandler } from './http/errorHandler';
 import { refuse } from './http/refusal';
 import { requestLog } from './http/requestLog';
+import { addInvitationRoutes } from './invitations/routes';
 import { addJoiningRoutes } from './joining/routes';
+import { addMemberRoutes } from './members/routes';
 import { addModerationRoutes } from './moderation/routes';
 import { addNoticeRoutes } from './notices/routes';
+import { addPushRoutes } from './push/routes';
 import { addReactionRoutes } from './reactions/routes';
+import { addSummaryRoutes } from './summary/routes';
 
 export function createApp(context: Context, middleware: RequestHandler[]): Express {
   const { db, log, settings } = context;
@@ -40,6 +44,10 @@ export function createApp(context: Context, middleware: RequestHandler[]): Expre
   addAccountRoutes(app, context);
   addDepartmentRoutes(app, context);
   addJoiningRoutes(app, context);
+  addMemberRoutes(app, context);
+  addInvitationRoutes(app, context);
+  addPushRoutes(app, context);
+  addSummaryRoutes(app, context);
 
   app.use((_req, _res, next) => next(refuse('not_found', 'There is nothing at this address.')));
   app.use(errorHandler(log));

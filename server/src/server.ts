@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
@@ -9,14 +9,12 @@ import { randomSignInCode } from './auth/secrets';
 import type { Context } from './context';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
+import { createHttpServer, drain } from './http/httpServer';
+import { startJobs } from './jobs';
 import type { Mailer } from './mail/mailer';
-import { announce } from './realtime/changes';
-import { throttleByKey } from './realtime/throttle';
+import { createCountAnnouncer } from './realtime/counts';
+import { serveSockets } from './realtime/sockets';
 import type { Settings } from './settings';
-
-/** Node's own five minutes would cut a large upload on a poor link. Only a stalled one is cut. */
-const LONGEST_REQUEST_MS = 3 * 60 * 60_000;
-const LONGEST_SILENCE_MS = 60_000;
 
 /** What an entry point hands in. */
 interface ServerOptions {
@@ -41,19 +39,18 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await migrate(settings.databaseUrl, log);
 
   const db = openDatabase(settings.databaseUrl, log);
-  const counts = throttleByKey(250, (noticeId) =>
-    announce(db, { type: 'counts.changed', noticeId }).catch((err) => log.warn({ err })),
-  );
-  const context: Context = { settings, db, log, mailer, newSignInCode, countsChanged: counts.call };
+  const counts = createCountAnnouncer(db, log);
+  const { countsChanged } = counts;
+  const context: Context = { settings, db, log, mailer, newSignInCode, countsChanged };
 
-  const http = createServer(createApp(context, middleware));
-  http.requestTimeout = LONGEST_REQUEST_MS;
-  http.timeout = LONGEST_SILENCE_MS;
+  const http = createHttpServer(createApp(context, middleware));
+  const jobs = await startJobs(context);
+  const sockets = await serveSockets(http, context);
   await once(http.listen(settings.port, settings.host), 'listening');
 
   async function close() {
-    await once(http.close(), 'close');
-    await counts.flush();
+    await Promise.all([drain(http), sockets.close(), jobs.close()]);
+    await counts.close();
     await db.close();
   }
 

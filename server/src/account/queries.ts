@@ -1,4 +1,4 @@
-import type { User } from '@pinweek/contract';
+import { foldForSearch, type User } from '@pinweek/contract';
 import { signedOut } from '../auth/sessions';
 import type { Db } from '../db/database';
 
@@ -32,11 +32,35 @@ export async function findOrCreateUser(db: Db, email: string): Promise<User> {
 }
 
 export async function saveProfile(db: Db, user: User): Promise<void> {
+  const { id, displayName, role, phone, memberNumber, pushEnabled } = user;
   await db.run(
     `UPDATE users
-     SET display_name = $2, role = $3, phone = $4, member_number = $5, push_enabled = $6,
+     SET display_name = $2, folded_name = $3, role = $4, phone = $5, member_number = $6,
+         push_enabled = $7,
          push_enabled_at = CASE WHEN push_enabled THEN push_enabled_at ELSE now() END
      WHERE id = $1`,
-    [user.id, user.displayName, user.role, user.phone, user.memberNumber, user.pushEnabled],
+    [id, displayName, foldForSearch(displayName ?? ''), role, phone, memberNumber, pushEnabled],
   );
+}
+
+/**
+ * Resolves to the notices whose counters the user has a share in. It locks the user's rows and
+ * then the notices, as a view does, and the notices by id, so that parallel work cannot deadlock.
+ */
+export async function lockNoticesCountingUser(tx: Db, userId: string) {
+  return tx.rows<{ id: string; isLive: boolean }>(
+    `WITH engaged AS (SELECT notice_id FROM engagements WHERE user_id = $1 FOR UPDATE),
+          reacted AS (SELECT notice_id FROM reactions WHERE user_id = $1 FOR UPDATE)
+     SELECT n.id, is_live(n) AS "isLive"
+     FROM notices n
+     WHERE n.id = ANY (ARRAY(TABLE engaged UNION TABLE reacted))
+     ORDER BY n.id
+     FOR NO KEY UPDATE`,
+    [userId],
+  );
+}
+
+/** The schema does the rest: sessions, views and reactions go, and posts lose their author. */
+export async function deleteUser(tx: Db, id: string): Promise<void> {
+  await tx.run(`DELETE FROM users WHERE id = $1`, [id]);
 }

@@ -78,3 +78,8 @@ export async function lockAddress(db: Db, email: string): Promise<void> {
     [email, LIMIT_MINUTES],
   );
 }
+
+/** Mistyped addresses, and those of deleted accounts, are not kept for longer than a day. */
+export async function deleteIdleSignInCodes(db: Db): Promise<void> {
+  await db.run(`DELETE FROM sign_in_codes WHERE last_used_at < now() - interval '1 day'`);
+}

@@ -45,3 +45,7 @@ export async function findCaller(db: Db, authorization = ''): Promise<Caller> {
 export async function deleteSession(db: Db, sessionId: string): Promise<void> {
   await db.run(`DELETE FROM sessions WHERE id = $1`, [sessionId]);
 }
+
+export async function deleteLapsedSessions(db: Db): Promise<void> {
+  await db.run(`DELETE FROM sessions s WHERE NOT (${SESSION_IS_CURRENT})`);
+}

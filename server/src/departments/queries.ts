@@ -1,4 +1,4 @@
-import { SPACES, type Department, type Space } from '@pinweek/contract';
+import { SPACES, type Department, type MembershipChange, type Space } from '@pinweek/contract';
 import type { Db } from '../db/database';
 import { refuse } from '../http/refusal';
 
@@ -51,4 +51,30 @@ export async function setSpaceComments(
     space,
     enabled,
   ]);
+}
+
+export async function setOwner(
+  tx: Db,
+  departmentId: string,
+  userId: string,
+  change: MembershipChange,
+): Promise<void> {
+  await tx.run(`UPDATE departments SET owner_id = $2 WHERE id = $1`, [departmentId, userId]);
+  await tx.run(`UPDATE users SET membership_change = $2 WHERE id = $1`, [userId, change]);
+}
+
+/** Its members keep their accounts. The lock keeps anybody from joining while they are let go. */
+export async function dissolveDepartment(
+  tx: Db,
+  id: string,
+  change: MembershipChange,
+): Promise<void> {
+  await tx.run(`SELECT FROM departments WHERE id = $1 FOR UPDATE`, [id]);
+  await tx.run(
+    `UPDATE users
+     SET department_id = NULL, space = NULL, membership_change = $2
+     WHERE department_id = $1`,
+    [id, change],
+  );
+  await tx.run(`DELETE FROM departments WHERE id = $1`, [id]);
 }

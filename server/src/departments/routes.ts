@@ -1,11 +1,13 @@
-import { namedDepartmentSchema, spaceChangesSchema } from '@pinweek/contract';
+import { namedDepartmentSchema, ownerTransferSchema, spaceChangesSchema } from '@pinweek/contract';
 import type { IRouter } from 'express';
+import { getUser } from '../account/queries';
 import { callerOf } from '../auth/caller';
 import type { Context } from '../context';
 import { spaceParam } from '../http/params';
 import { announce } from '../realtime/changes';
-import { requireDepartmentMember, requireDepartmentStaff } from './access';
+import { lockDepartmentOwner, requireDepartmentMember, requireDepartmentStaff } from './access';
 import { createDepartment } from './create';
+import { deleteDepartment, transferOwnership } from './ownership';
 import { getDepartment, setSpaceComments } from './queries';
 
 export function addDepartmentRoutes(router: IRouter, { db }: Context): void {
@@ -18,6 +20,26 @@ export function addDepartmentRoutes(router: IRouter, { db }: Context): void {
   router.get('/departments/:id', async (req, res) => {
     const { departmentId } = requireDepartmentMember(req);
     res.json(await getDepartment(db, departmentId));
+  });
+
+  router.delete('/departments/:id', async (req, res) => {
+    const user = await db.transaction(async (tx) => {
+      const owner = await lockDepartmentOwner(tx, req);
+      const { name } = namedDepartmentSchema.parse(req.body);
+      await deleteDepartment(tx, owner, name);
+      return getUser(tx, owner.id);
+    });
+    res.json(user);
+  });
+
+  router.post('/departments/:id/transfer', async (req, res) => {
+    const user = await db.transaction(async (tx) => {
+      const owner = await lockDepartmentOwner(tx, req);
+      const { userId } = ownerTransferSchema.parse(req.body);
+      await transferOwnership(tx, owner, userId);
+      return getUser(tx, owner.id);
+    });
+    res.json(user);
   });
 
   router.patch('/departments/:id/spaces/:space', async (req, res) => {

@@ -3,11 +3,19 @@ import type { MembershipChange, Space, User } from '@pinweek/contract';
 import type { Db } from '../db/database';
 import { refuse } from '../http/refusal';
 import { announce } from '../realtime/changes';
+import { forgetRemoval } from './queries';
 
 /** Where a member is. Staff are in no space. */
 export interface Place {
   departmentId: string;
   space: Space | null;
+}
+
+export function explanation(
+  reason: MembershipChange['reason'],
+  departmentName: string,
+): MembershipChange {
+  return { reason, departmentName, at: new Date().toISOString() };
 }
 
 /** `change` explains it to the user, when somebody else did it. */
@@ -57,5 +65,6 @@ export async function enterDepartment(
       user.departmentId === place.departmentId ? 'your current space' : user.departmentName;
     throw refuse('leave_first', `Joining means leaving ${current}. Confirm to continue.`);
   }
+  await forgetRemoval(tx, user.id, place.departmentId);
   await setMembership(tx, user, place);
 }

@@ -1,13 +1,12 @@
-import { searchTerms, type Actor, type NoticeListQuery } from '@pinweek/contract';
+import type { Actor, NoticeListQuery } from '@pinweek/contract';
 import type { Db } from '../db/database';
+import { searchPatterns } from '../db/searchPatterns';
 import { PAGE_QUERY_LIMIT, readCursor, toPage } from '../http/paging';
 import { refuse } from '../http/refusal';
 import { NOTICE_COLUMNS } from './columns';
 
 /** A cursor that names no notice leads to the first page. */
 const NO_NOTICE = '00000000-0000-0000-0000-000000000000';
-
-const containing = (term: string) => `%${term.replace(/[\\%_]/g, '\\$&')}%`;
 
 /**
  * A `NoticePage` as JSON text. PostgreSQL writes each notice, and it reaches the phone unparsed:
@@ -23,7 +22,7 @@ export async function readBoardJson(
     throw refuse('forbidden', 'You can only read the board of your own space.');
   }
 
-  const patterns = searchTerms(query.q ?? '').map(containing);
+  const patterns = searchPatterns(query.q);
   const found = await db.rows<{ id: string; json: string }>(
     `SELECT notice.id, row_to_json(notice)::text AS json
      FROM (

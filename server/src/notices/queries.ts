@@ -35,7 +35,7 @@ export async function saveNotice(db: Db, notice: Notice): Promise<void> {
   await db.run(
     `UPDATE notices
      SET spaces = $2, title = $3, body = $4, search_text = $5, file_key = $6,
-         comments_enabled = $7, edited_at = $8
+         comments_enabled = $7, edited_at = $8, first_spaces = coalesce(first_spaces, spaces)
      WHERE id = $1`,
     [id, spaces, title, body, searchText, attachment?.fileKey, commentsEnabled, editedAt],
   );

@@ -20,16 +20,29 @@ export async function newDepartment(name = 'Physics') {
 
   const addStudents = (count, space = 'ug') => inParallel(count, () => addStudent(space));
 
+  const invite = (email) => staff.post(`${path}/invitations`, { email });
+  const move = (member, space) => staff.patch(`${path}/members/${member.id}`, { space });
+  const remove = (member) => staff.delete(`${path}/members/${member.id}`);
+
   async function addColleague(profile = {}) {
     const colleague = await newUser({ displayName: 'Dr Lind', role: 'staff', ...profile });
-    await db.run(`UPDATE users SET department_id = $2 WHERE id = $1`, [
-      colleague.id,
-      department.id,
-    ]);
+    const invitation = await invite(colleague.email);
+    await colleague.post(`/invitations/${invitation.id}/accept`);
     return colleague;
   }
 
-  return { department, path, staff, codeFor, addStudent, addStudents, addColleague };
+  return {
+    department,
+    path,
+    staff,
+    codeFor,
+    addStudent,
+    addStudents,
+    addColleague,
+    invite,
+    move,
+    remove,
+  };
 }
 
 /** A department with one UG student. */

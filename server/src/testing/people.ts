@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sample } from '../files/testing/samples';
 import { httpClient, signedOut } from './http';
 import { lastCodeFor, server } from './server';
+import { openSocket } from './socket';
 
 export const newEmail = () => `${randomUUID()}@example.edu`;
 
@@ -46,6 +47,7 @@ function person(session, through = server) {
     me,
     /** The same person, talking to another server process. */
     through: (otherServer) => person(session, otherServer),
+    listen: (options) => openSocket(token, through, options),
     join: (code, options = {}) => http.post('/join', { code, ...options }),
     draft,
     postNotice: async (fields) => http.post('/notices', await draft(fields)),

@@ -1,0 +1,28 @@
+import { once } from 'node:events';
+import { expect, onTestFinished, vi } from 'vitest';
+import { WebSocket } from 'ws';
+
+export const eventually = (check) => vi.waitFor(check, { timeout: 10_000, interval: 10 });
+
+/** An open /events socket that closes with the test. `events` is all that it has heard. */
+export async function openSocket(token, { url }, options = {}) {
+  const headers = token ? { authorization: `Bearer ${token}` } : {};
+  const socket = new WebSocket(`${url}/events`, { headers, ...options });
+  const events = [];
+  const closed = new Promise((resolve) => socket.on('close', resolve));
+  socket.on('message', (data) => events.push(JSON.parse(data)));
+  await once(socket, 'open');
+  onTestFinished(() => socket.terminate());
+
+  const heard = (type) => events.filter((event) => event.type === type);
+
+  /** Waits until the latest event of this type has these fields, and resolves to it. */
+  const hears = (type, fields = {}) =>
+    eventually(() => {
+      const latest = heard(type).at(-1);
+      expect(latest, type).toMatchObject({ type, ...fields });
+      return latest;
+    });
+
+  return { socket, events, heard, hears, closed };
+}
