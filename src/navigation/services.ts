@@ -2,6 +2,7 @@
 import { useAccountSync } from '../shared/hooks/useAccount';
 import { useConnectionWatch } from '../shared/hooks/useConnectionWatch';
 import { useLiveDepartment } from '../shared/hooks/useDepartment';
+import { useQueueRunner } from '../shared/hooks/useQueue';
 import { useSocket } from '../shared/hooks/useSocket';
 
 /** Signed in or not. Unlike the others, it cannot navigate. */
@@ -13,6 +14,7 @@ export function AppServices() {
 export function SignedInServices({ token }: { token: string }) {
   useAccountSync();
   useSocket(token);
+  useQueueRunner(token);
   return null;
 }
 

@@ -21,15 +21,15 @@ export function createSavedStore<State extends object>({
 }: SavedStoreOptions<State>) {
   const useStore = create<State>(() => empty);
   const inTurn = oneAtATime();
+  const keyOf = (owner: string) => `pinweek/${name}/${owner}`;
   let key: string | null = null;
 
   /** Reads what was saved for an owner, such as an account. Each owner's state is kept apart. */
   const open = (owner = 'phone') =>
     inTurn(async () => {
-      const ownersKey = `pinweek/${name}/${owner}`;
-      const saved = await AsyncStorage.getItem(ownersKey);
+      const saved = await AsyncStorage.getItem(keyOf(owner));
       const state: State = saved ? JSON.parse(saved).state : empty;
-      key = ownersKey;
+      key = keyOf(owner);
       useStore.setState(state, true);
     });
 
@@ -48,5 +48,8 @@ export function createSavedStore<State extends object>({
       useStore.setState(empty, true);
     });
 
-  return Object.assign(useStore, { open, save, close });
+  /** Removes what was saved for an owner who will not be back. Close the store first. */
+  const erase = (owner: string) => inTurn(() => AsyncStorage.removeItem(keyOf(owner)));
+
+  return Object.assign(useStore, { open, save, close, erase });
 }

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchDepartment } from '../services/departments';
 import { queryClient } from '../api/queryClient';
+import { useOnActionSettled } from './useQueue';
 import { useServerEvent } from './useServerEvent';
 import { useMember } from './useUser';
 
@@ -16,6 +17,10 @@ export function useDepartment() {
 }
 
 export function useLiveDepartment(): void {
+  useOnActionSettled((outcome) => {
+    if (outcome.kind !== 'department') return;
+    queryClient.setQueryData([DEPARTMENT, outcome.department.id], outcome.department);
+  });
   useServerEvent('department.changed', () =>
     queryClient.invalidateQueries({ queryKey: [DEPARTMENT] }),
   );

@@ -1,16 +1,30 @@
 import { dismissDialogs } from '../../store/dialog';
 import { closeMenu } from '../../store/menu';
 import { queryClient } from '../api/queryClient';
+import { queueStorage } from '../offline/queue/storage';
+import { removePartialDownloads } from '../services/files';
+
+interface AccountStore {
+  open(userId: string): Promise<void>;
+  close(): Promise<void>;
+  erase(userId: string): Promise<void>;
+}
 
 /** Saved stores that belong to one account. Sign-out keeps them on disk for its next sign-in. */
-const accountStores: { open(userId: string): Promise<void>; close(): Promise<void> }[] = [];
+const accountStores: AccountStore[] = [queueStorage];
 
 export async function openAccountData(userId: string): Promise<void> {
   await Promise.all(accountStores.map((store) => store.open(userId)));
+  await removePartialDownloads();
 }
 
 export async function closeAccountData(): Promise<void> {
   await Promise.all(accountStores.map((store) => store.close()));
+}
+
+/** For a deleted account, once its session has ended. */
+export async function eraseAccountData(userId: string): Promise<void> {
+  await Promise.all(accountStores.map((store) => store.erase(userId)));
 }
 
 /** Drops what was read from a department, when the user leaves it, moves space or signs out. */

@@ -1,0 +1,59 @@
+/** The queue on disk: its list of actions, and its own copy of each waiting file. */
+import { randomUUID } from 'expo-crypto';
+import { shallow } from 'zustand/shallow';
+import { useQueueStore } from '../../../store/queue';
+import { device } from '../../device';
+import { oneAtATime } from '../../utils/oneAtATime';
+import { fileOf, isWaiting, type LocalFile, type PendingAction } from './actions';
+
+/** Whatever reads the list in order to change it does both in one turn. */
+export const inTurn = oneAtATime();
+
+export const savedActions = () => useQueueStore.getState().actions;
+
+export function findAction(id: string): PendingAction | undefined {
+  return savedActions().find((action) => action.id === id);
+}
+
+const outboxOf = (userId: string) => `outbox/${userId}`;
+
+/** Keeps the extension, which players go by. */
+export function newOutboxPath(userId: string, file: LocalFile): string {
+  const extension = /\.\w+$/.exec(file.path)?.[0] ?? '';
+  return `${outboxOf(userId)}/${randomUUID()}${extension}`;
+}
+
+function neededPaths(): string[] {
+  return savedActions()
+    .filter(isWaiting)
+    .flatMap((action) => fileOf(action)?.path ?? []);
+}
+
+/** A file that cannot be removed now goes in the next launch's sweep. */
+export async function removeUnneeded(paths: string[]): Promise<void> {
+  const needed = new Set(neededPaths());
+  const unneeded = paths.filter((path) => !needed.has(path));
+  await Promise.allSettled(unneeded.map((path) => device().files.remove(path)));
+}
+
+export async function saveActions(actions: PendingAction[]): Promise<void> {
+  if (shallow(actions, savedActions())) return;
+  const neededBefore = neededPaths();
+  await useQueueStore.save(() => ({ actions }));
+  await removeUnneeded(neededBefore);
+}
+
+/** Opening and closing take a turn too, so that no change can straddle two accounts. */
+export const queueStorage = {
+  open: (userId: string) =>
+    inTurn(async () => {
+      await useQueueStore.open(userId);
+      await removeUnneeded(await device().files.list(outboxOf(userId)));
+    }),
+  close: () => inTurn(useQueueStore.close),
+  erase: (userId: string) =>
+    inTurn(async () => {
+      await useQueueStore.erase(userId);
+      await device().files.remove(outboxOf(userId));
+    }),
+};
