@@ -1,6 +1,7 @@
 import type { User } from '@pinweek/contract';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
+import { NoticeScreen } from '../features/notice/NoticeScreen';
 import { SignInScreen } from '../features/signIn/SignInScreen';
 import { WelcomeScreen } from '../features/signIn/WelcomeScreen';
 import { isInDepartment } from '../shared/hooks/useUser';
@@ -20,6 +21,7 @@ function memberScreens() {
   return (
     <>
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Notice" component={NoticeScreen} />
     </>
   );
 }

@@ -3,6 +3,8 @@ import { useAccountSync } from '../shared/hooks/useAccount';
 import { useConnectionWatch } from '../shared/hooks/useConnectionWatch';
 import { useLiveDepartment } from '../shared/hooks/useDepartment';
 import { useQueueRunner } from '../shared/hooks/useQueue';
+import { useClockTicks } from '../shared/hooks/useExpiry';
+import { useLiveNotices } from '../shared/hooks/useLiveNotices';
 import { useSocket } from '../shared/hooks/useSocket';
 
 /** Signed in or not. Unlike the others, it cannot navigate. */
@@ -19,7 +21,9 @@ export function SignedInServices({ token }: { token: string }) {
 }
 
 export function MemberServices() {
+  useClockTicks();
   useLiveDepartment();
+  useLiveNotices();
   return null;
 }
 

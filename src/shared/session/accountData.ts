@@ -1,6 +1,7 @@
 import { dismissDialogs } from '../../store/dialog';
 import { closeMenu } from '../../store/menu';
 import { queryClient } from '../api/queryClient';
+import { unsentEngagements } from '../offline/engagement';
 import { queueStorage } from '../offline/queue/storage';
 import { removePartialDownloads } from '../services/files';
 
@@ -11,7 +12,7 @@ interface AccountStore {
 }
 
 /** Saved stores that belong to one account. Sign-out keeps them on disk for its next sign-in. */
-const accountStores: AccountStore[] = [queueStorage];
+const accountStores: AccountStore[] = [queueStorage, unsentEngagements];
 
 export async function openAccountData(userId: string): Promise<void> {
   await Promise.all(accountStores.map((store) => store.open(userId)));

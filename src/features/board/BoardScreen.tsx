@@ -1,0 +1,54 @@
+import { isStaffMember, SPACES, type Space } from '@pinweek/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { OfflineBanner } from '../../shared/components/Banner';
+import { NoticeList } from '../../shared/components/notice/NoticeList';
+import { Screen } from '../../shared/components/Screen';
+import { Segmented } from '../../shared/components/Segmented';
+import { useNoticeList } from '../../shared/hooks/useNoticeList';
+import { useUser } from '../../shared/hooks/useUser';
+import { useIsOffline } from '../../store/connection';
+import { styles } from './board.styles';
+import { BoardHeader } from './BoardHeader';
+import { EmptyBoard } from './EmptyBoard';
+import { NewNoticeButton } from './NewNoticeButton';
+
+export function BoardScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isStaff = isStaffMember(useUser());
+  const isOffline = useIsOffline();
+  const [space, setSpace] = useState<Space>('ug');
+  const list = useNoticeList(isStaff ? { space } : {});
+
+  const compose = () => navigation.navigate('Compose', { mode: 'new', space });
+
+  return (
+    <Screen>
+      <BoardHeader>
+        {isStaff && (
+          <Segmented<Space>
+            options={SPACES}
+            value={space}
+            labelOf={(option) => t(`common.space.${option}`)}
+            onChange={setSpace}
+          />
+        )}
+      </BoardHeader>
+      {isOffline && (
+        <View style={styles.banner}>
+          <OfflineBanner message={t('board.offline')} />
+        </View>
+      )}
+      <NoticeList
+        key={space}
+        list={list}
+        empty={<EmptyBoard onPost={isStaff ? compose : undefined} onRetry={list.retry} />}
+        contentStyle={isStaff ? styles.clearOfButton : undefined}
+      />
+      {isStaff && <NewNoticeButton onPress={compose} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Notice } from '@pinweek/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../shared/components/Card';
+import { Age, TimeLeftPill } from '../../shared/components/notice/NoticeTimes';
+import { SpacePill } from '../../shared/components/Pill';
+import { Text } from '../../shared/components/Text';
+import { colors } from '../../shared/theme';
+import { formatWeekday } from '../../shared/utils/dates';
+import { LinkedText } from './LinkedText';
+import { styles } from './notice.styles';
+import { NoticeReach } from './NoticeReach';
+
+export function NoticeArticle({ notice }: { notice: Notice }) {
+  const { t } = useTranslation();
+
+  return (
+    <Card>
+      <View style={styles.pills}>
+        {notice.spaces.map((space) => (
+          <SpacePill key={space} space={space} />
+        ))}
+        <TimeLeftPill
+          expiresAt={notice.expiresAt}
+          earlyLabel={t('notice.expires', { day: formatWeekday(notice.expiresAt) })}
+        />
+      </View>
+      <Text role="heading" variant="title" selectable>
+        {notice.title}
+      </Text>
+      <Text variant="detail" color={colors.muted}>
+        {notice.authorName} · <Age of={notice.createdAt} />
+        {notice.editedAt && ` · ${t('notice.edited')}`}
+      </Text>
+      {notice.body !== '' && <LinkedText text={notice.body} />}
+      <NoticeReach notice={notice} />
+    </Card>
+  );
+}

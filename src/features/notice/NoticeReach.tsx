@@ -1,0 +1,23 @@
+import { isStaffMember, type Notice } from '@pinweek/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Figure } from '../../shared/components/notice/Figure';
+import { useAudienceLine } from '../../shared/hooks/useAudienceLine';
+import { useUser } from '../../shared/hooks/useUser';
+import { styles } from './notice.styles';
+
+/** Views and downloads. Staff also learn how many students could have seen the notice. */
+export function NoticeReach({ notice }: { notice: Notice }) {
+  const { t } = useTranslation();
+  const audienceLine = useAudienceLine(notice);
+  const views = isStaffMember(useUser())
+    ? audienceLine
+    : t('notice.counts.view', { count: notice.viewCount });
+
+  return (
+    <View style={styles.reach}>
+      <Figure icon="view" text={views} />
+      <Figure icon="download" text={t('notice.counts.download', { count: notice.downloadCount })} />
+    </View>
+  );
+}

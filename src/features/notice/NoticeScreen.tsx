@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { ErrorState } from '../../shared/components/ErrorState';
+import { Header } from '../../shared/components/Header';
+import { Screen, ScreenBody } from '../../shared/components/Screen';
+import { Skeleton } from '../../shared/components/Skeleton';
+import { useNotice } from '../../shared/hooks/useNotice';
+import type { ScreenProps } from '../../shared/routes';
+import { GoneNotice } from './GoneNotice';
+import { NoticeContent } from './NoticeContent';
+import { useOpening } from './useOpening';
+
+export function NoticeScreen({ route }: ScreenProps<'Notice'>) {
+  const { t } = useTranslation();
+  const { notice, ...absence } = useNotice(route.params.noticeId);
+  useOpening(notice);
+
+  return (
+    <Screen>
+      <Header title={t('notice.title')} exit="back" />
+      {notice ? (
+        <NoticeContent key={notice.id} notice={notice} />
+      ) : (
+        <ScreenBody>
+          <Absence {...absence} />
+        </ScreenBody>
+      )}
+    </Screen>
+  );
+}
+
+function Absence({ goneReason, error, refetch }: Omit<ReturnType<typeof useNotice>, 'notice'>) {
+  if (goneReason) return <GoneNotice reason={goneReason} />;
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  return <Skeleton cards={2} />;
+}

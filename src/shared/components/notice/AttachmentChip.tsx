@@ -1,0 +1,36 @@
+import type { Attachment } from '@pinweek/contract';
+import { StyleSheet, View } from 'react-native';
+import { colors, kindTones, radius, spacing } from '../../theme';
+import { formatDuration } from '../../utils/dates';
+import { formatSize } from '../../utils/fileSize';
+import { Text } from '../Text';
+import { TintedIcon } from '../TintedIcon';
+
+export function AttachmentChip({ attachment }: { attachment: Attachment }) {
+  const { kind, name, sizeBytes, durationSec } = attachment;
+
+  return (
+    <View style={styles.chip}>
+      <TintedIcon icon={kind} tone={kindTones[kind]} size={32} square />
+      <Text variant="detailStrong" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
+        {name}
+      </Text>
+      <Text variant="detail" color={colors.muted}>
+        {durationSec ? formatDuration(durationSec) : formatSize(sizeBytes)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    padding: 6,
+    paddingRight: spacing.gap,
+    borderRadius: radius.inset,
+    backgroundColor: colors.inset,
+  },
+  name: { flex: 1 },
+});

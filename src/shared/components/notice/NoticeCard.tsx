@@ -1,0 +1,57 @@
+import { isStaffMember, type Notice } from '@pinweek/contract';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useUser } from '../../hooks/useUser';
+import { colors } from '../../theme';
+import { Avatar } from '../Avatar';
+import { cardStyle } from '../Card';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { AttachmentChip } from './AttachmentChip';
+import { CardCounts } from './CardCounts';
+import { styles } from './noticeCard.styles';
+import { Age, TimeLeftPill } from './NoticeTimes';
+
+export const NoticeCard = memo(function NoticeCard({ notice }: { notice: Notice }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isStaff = isStaffMember(useUser());
+
+  return (
+    <View>
+      <Touchable
+        testID="notice-card"
+        onPress={() => navigation.navigate('Notice', { noticeId: notice.id })}
+        style={[cardStyle, styles.card]}
+      >
+        <View style={styles.byline}>
+          <Avatar name={notice.authorName} />
+          <Text variant="detailStrong" numberOfLines={1} style={styles.author}>
+            {notice.authorName}
+          </Text>
+          <Text variant="detail" color={colors.muted}>
+            · <Age of={notice.createdAt} />
+          </Text>
+          {!isStaff && !notice.viewed && (
+            <View role="img" aria-label={t('notice.unread')} style={styles.unread} />
+          )}
+        </View>
+        <Text variant="heading" numberOfLines={3}>
+          {notice.title}
+        </Text>
+        {notice.body !== '' && (
+          <Text color={colors.muted} numberOfLines={2} style={styles.body}>
+            {notice.body}
+          </Text>
+        )}
+        {notice.attachment && <AttachmentChip attachment={notice.attachment} />}
+        <View style={styles.foot}>
+          <CardCounts counts={notice} showsReach={isStaff} />
+          <TimeLeftPill expiresAt={notice.expiresAt} />
+        </View>
+      </Touchable>
+    </View>
+  );
+});

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, spacing } from '../../theme';
+
+const MENU_BUTTON_ROOM = 32;
+
+export const styles = StyleSheet.create({
+  card: { gap: 7 },
+  byline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tight,
+    paddingRight: MENU_BUTTON_ROOM,
+  },
+  author: { flexShrink: 1, marginLeft: spacing.tight },
+  unread: {
+    width: 9,
+    height: 9,
+    marginLeft: spacing.tight,
+    borderRadius: radius.round,
+    backgroundColor: colors.link,
+  },
+  body: { fontSize: 14, lineHeight: 20 },
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.small,
+  },
+});

@@ -1,0 +1,17 @@
+export const board = {
+  greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  pendingSync: 'Pending sync',
+  qrCodes: 'QR codes',
+  newNotice: 'New notice',
+  offline: "You're offline. Notices that you opened are still here.",
+  empty: {
+    title: 'No notices in the last 7 days',
+    student: 'New notices appear here as soon as staff post them.',
+    staff: 'A notice stays up for 7 days, then goes by itself.',
+    action: 'Post your first notice',
+  },
+  nothingSaved: {
+    title: 'No notices on this phone',
+    message: 'The board will load as soon as you are back online.',
+  },
+} as const;

@@ -1,0 +1,30 @@
+export const notice = {
+  title: 'Notice',
+  unread: 'Unread',
+  edited: 'Edited',
+  expires: 'Expires {{day}}',
+  counts: {
+    reaction_one: '{{count}} reaction',
+    reaction_other: '{{count}} reactions',
+    comment_one: '{{count}} comment',
+    comment_other: '{{count}} comments',
+    view_one: '{{count}} view',
+    view_other: '{{count}} views',
+    download_one: '{{count}} download',
+    download_other: '{{count}} downloads',
+  },
+  seenBy_one: 'Seen by {{count}} student',
+  seenBy_other: 'Seen by {{count}} students',
+  seenByOf_one: 'Seen by {{seen}} of {{count}} student',
+  seenByOf_other: 'Seen by {{seen}} of {{count}} students',
+  linkFailed: 'No app on this phone can open that link.',
+  gone: {
+    expired: { title: 'This notice has expired', message: 'Notices stay up for 7 days.' },
+    deleted: { title: 'This notice is no longer here', message: 'Staff have taken it down.' },
+    retargeted: {
+      title: 'This notice is no longer here',
+      message: 'Staff have moved it to another space.',
+    },
+  },
+  backToBoard: 'Back to the board',
+} as const;

@@ -1,0 +1,27 @@
+import { searchableText, searchTerms, type SharedNotice, type Space } from '@pinweek/contract';
+
+/** Without a space, a list holds everything that its reader can see. */
+export interface NoticeFilter {
+  space?: Space;
+  q?: string;
+}
+
+export function foldedTextOf({ title, body, attachment }: SharedNotice): string {
+  return searchableText(title, body, attachment?.name);
+}
+
+export function isListedIn({ space, q = '' }: NoticeFilter) {
+  const terms = searchTerms(q);
+
+  return (notice: SharedNotice): boolean => {
+    if (space && !notice.spaces.includes(space)) return false;
+    if (terms.length === 0) return true;
+    const text = foldedTextOf(notice);
+    return terms.every((term) => text.includes(term));
+  };
+}
+
+/** The server's order, ties included. */
+export function newestFirst(a: SharedNotice, b: SharedNotice): number {
+  return a.createdAt + a.id > b.createdAt + b.id ? -1 : 1;
+}
