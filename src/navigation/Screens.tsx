@@ -1,7 +1,8 @@
-import type { User } from '@pinweek/contract';
+import { isStaffMember, type User } from '@pinweek/contract';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { NoticeScreen } from '../features/notice/NoticeScreen';
+import { PendingSyncScreen } from '../features/pendingSync/PendingSyncScreen';
 import { SignInScreen } from '../features/signIn/SignInScreen';
 import { WelcomeScreen } from '../features/signIn/WelcomeScreen';
 import { isInDepartment } from '../shared/hooks/useUser';
@@ -14,7 +15,12 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 function screensFor(user?: User) {
   if (!user) return <Stack.Screen name="SignIn" component={SignInScreen} />;
   if (!isInDepartment(user)) return <Stack.Screen name="Welcome" component={WelcomeScreen} />;
-  return memberScreens();
+  return (
+    <>
+      {memberScreens()}
+      {isStaffMember(user) && staffScreens()}
+    </>
+  );
 }
 
 function memberScreens() {
@@ -22,6 +28,14 @@ function memberScreens() {
     <>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Notice" component={NoticeScreen} />
+    </>
+  );
+}
+
+function staffScreens() {
+  return (
+    <>
+      <Stack.Screen name="PendingSync" component={PendingSyncScreen} />
     </>
   );
 }

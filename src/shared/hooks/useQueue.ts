@@ -3,6 +3,7 @@ import { useConnectionStore } from '../../store/connection';
 import { useQueueStore, useUploadStore } from '../../store/queue';
 import { fileOf, isWaiting, type PendingAction } from '../offline/queue/actions';
 import { actionSettled } from '../offline/queue/attempt';
+import { isHeld } from '../offline/queue/order';
 import { startQueue } from '../offline/queue/runner';
 import type { Outcome } from '../offline/queue/send';
 import { useOnForeground } from './useOnForeground';
@@ -50,6 +51,11 @@ export function useActionProgress(id: string | null | undefined) {
 
   if (!action) return null;
   return { action, phase: phaseOf(action, hasNetwork), fraction: Math.min(1, percent / 100) };
+}
+
+/** Whether an action is stuck behind the failed post of its notice. */
+export function useIsHeld(action: PendingAction | undefined): boolean {
+  return useQueueStore(({ actions }) => action !== undefined && isHeld(action, actions));
 }
 
 /** For the owner of a query cache: write the outcome into it at once, without awaiting first. */

@@ -2,6 +2,7 @@ export { board } from './board';
 export { common } from './common';
 export { files } from './files';
 export { notice } from './notice';
+export { pendingSync } from './pendingSync';
 export { queue } from './queue';
 export { settings } from './settings';
 export { signIn } from './signIn';

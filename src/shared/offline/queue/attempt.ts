@@ -19,6 +19,15 @@ import { findAction, inTurn, saveActions, savedActions } from './storage';
 /** Emitted while the action still lies over the screens, so that caches can follow without a flicker. */
 export const actionSettled = createSignal<{ action: PendingAction; outcome: Outcome }>();
 
+/** A fault in a listener must not keep the action from finishing. */
+function announce(action: PendingAction, outcome: Outcome): void {
+  try {
+    actionSettled.emit({ action, outcome });
+  } catch (error) {
+    device().reportError(error);
+  }
+}
+
 /** False once the user has discarded the action, or given it another file. */
 function isStillWanted(action: PendingAction): boolean {
   const saved = findAction(action.id);
@@ -57,7 +66,7 @@ export function attempt(action: PendingAction, run: AbortController): Promise<vo
 
   async function onSent({ outcome, isDropped }: { outcome: Outcome; isDropped: boolean }) {
     if (run.signal.aborted) return;
-    actionSettled.emit({ action, outcome });
+    announce(action, outcome);
     if (!isDropped) return record((actions) => withFinished(actions, action));
 
     const note = t(outcome.kind === 'commentGone' ? 'queue.commentGone' : 'queue.noticeGone');

@@ -40,6 +40,6 @@ export function afterFailure(action: PendingAction, error: unknown): Partial<Del
     attempts: action.attempts + 1,
     lastError: messageOf(error),
     wasRefused: true,
-    mayHaveArrived: false,
+    mayHaveArrived: action.mayHaveArrived && !(error instanceof ApiError),
   };
 }

@@ -13,6 +13,7 @@ import { nextInLine } from './order';
 import { findAction, inTurn, saveActions, savedActions } from './storage';
 
 const KEEP_DONE_HOURS = 24;
+const REST_AFTER_FAULT_MS = 120_000;
 
 function isWorthKeeping({ doneAt }: PendingAction): boolean {
   return doneAt === null || differenceInHours(Date.now(), doneAt) < KEEP_DONE_HOURS;
@@ -40,6 +41,7 @@ export function startQueue(token: string, departmentId: string | null) {
   const run = new AbortController();
   const oneStepAtATime = oneAtATime();
   let backoff: ReturnType<typeof setTimeout> | undefined;
+  let restUntil = 0;
 
   /** Notes on disk that the next action is going out, before it does. */
   async function beginNext(): Promise<PendingAction | undefined> {
@@ -48,7 +50,7 @@ export function startQueue(token: string, departmentId: string | null) {
     const canSend = !run.signal.aborted && useConnectionStore.getState().hasNetwork;
     if (!next || !canSend) return undefined;
 
-    const wait = msUntilDue(next, Date.now());
+    const wait = Math.max(msUntilDue(next, Date.now()), restUntil - Date.now());
     if (wait > 0) {
       backoff = setTimeout(wake, wait);
       return undefined;
@@ -58,19 +60,29 @@ export function startQueue(token: string, departmentId: string | null) {
   }
 
   async function step() {
-    const action = await inTurn(beginNext);
-    if (action && !run.signal.aborted) await attempt(action, run);
+    try {
+      const action = await inTurn(beginNext);
+      if (action && !run.signal.aborted) await attempt(action, run);
+    } catch (error) {
+      // With the storage full, no result can be noted: going on would send one action over and over.
+      restUntil = Date.now() + REST_AFTER_FAULT_MS;
+      showErrorToast(error);
+      wake();
+    }
   }
 
   /** Every step that gets anywhere changes the list, which wakes the queue for the next. */
   function wake() {
-    oneStepAtATime(step).catch(showErrorToast);
+    void oneStepAtATime(step);
   }
 
   function resume(isDue = ranOutOfTries) {
+    restUntil = 0;
     inTurn(async () => {
       if (!run.signal.aborted) await refresh(departmentId, isDue);
-    }).then(wake, showErrorToast);
+    })
+      .catch(showErrorToast)
+      .then(wake);
   }
 
   const isOurSession = (session: Session | null) =>
