@@ -1,11 +1,19 @@
 import { isStaffMember, type User } from '@pinweek/contract';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
+import { QrCodeScreen } from '../features/department/codes/QrCodeScreen';
+import { QrCodesScreen } from '../features/department/codes/QrCodesScreen';
+import { CreateDepartmentScreen } from '../features/department/create/CreateDepartmentScreen';
+import { DeleteDepartmentScreen } from '../features/department/DeleteDepartmentScreen';
+import { InviteColleagueScreen } from '../features/department/invitations/InviteColleagueScreen';
+import { JoinScreen } from '../features/department/join/JoinScreen';
+import { MembersScreen } from '../features/department/members/MembersScreen';
 import { NoticeScreen } from '../features/notice/NoticeScreen';
 import { PendingSyncScreen } from '../features/pendingSync/PendingSyncScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SignInScreen } from '../features/signIn/SignInScreen';
 import { WelcomeScreen } from '../features/signIn/WelcomeScreen';
-import { isInDepartment } from '../shared/hooks/useUser';
+import { hasProfile, isInDepartment } from '../shared/hooks/useUser';
 import type { StackRoutes } from '../shared/routes';
 import { Tabs } from './Tabs';
 
@@ -14,11 +22,34 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 /** The screens that a user can reach. The first is where they start. */
 function screensFor(user?: User) {
   if (!user) return <Stack.Screen name="SignIn" component={SignInScreen} />;
-  if (!isInDepartment(user)) return <Stack.Screen name="Welcome" component={WelcomeScreen} />;
+  if (!hasProfile(user)) return <Stack.Screen name="Welcome" component={WelcomeScreen} />;
   return (
     <>
-      {memberScreens()}
+      {isInDepartment(user) ? memberScreens() : newcomerScreens(user)}
+      {accountScreens()}
       {isStaffMember(user) && staffScreens()}
+      {user.isOwner && ownerScreens()}
+    </>
+  );
+}
+
+function newcomerScreens({ role }: User) {
+  const create = <Stack.Screen name="CreateDepartment" component={CreateDepartmentScreen} />;
+  const join = <Stack.Screen name="Join" component={JoinScreen} />;
+  const [first, second] = role === 'staff' ? [create, join] : [join, create];
+  return (
+    <>
+      {first}
+      {second}
+    </>
+  );
+}
+
+/** With or without a department. */
+function accountScreens() {
+  return (
+    <>
+      <Stack.Screen name="Account" component={SettingsScreen} />
     </>
   );
 }
@@ -28,6 +59,7 @@ function memberScreens() {
     <>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Notice" component={NoticeScreen} />
+      <Stack.Screen name="Join" component={JoinScreen} />
     </>
   );
 }
@@ -36,6 +68,18 @@ function staffScreens() {
   return (
     <>
       <Stack.Screen name="PendingSync" component={PendingSyncScreen} />
+      <Stack.Screen name="QrCodes" component={QrCodesScreen} />
+      <Stack.Screen name="QrCode" component={QrCodeScreen} options={{ animation: 'fade' }} />
+      <Stack.Screen name="Members" component={MembersScreen} />
+    </>
+  );
+}
+
+function ownerScreens() {
+  return (
+    <>
+      <Stack.Screen name="InviteColleague" component={InviteColleagueScreen} />
+      <Stack.Screen name="DeleteDepartment" component={DeleteDepartmentScreen} />
     </>
   );
 }

@@ -1,15 +1,21 @@
 /** What runs behind the screens. Each component draws nothing, and lives as long as its name says. */
+import { useFirstCodes } from '../features/department/create/useFirstCodes';
+import { useInvitationOffers } from '../features/department/invitations/useInvitationOffers';
+import { useFollowJoinLink, useKeepJoinLinks } from '../features/department/join/joinLinks';
+import { useMembershipNews } from '../features/department/useMembershipNews';
 import { useAccountSync } from '../shared/hooks/useAccount';
 import { useConnectionWatch } from '../shared/hooks/useConnectionWatch';
 import { useLiveDepartment } from '../shared/hooks/useDepartment';
 import { useQueueRunner } from '../shared/hooks/useQueue';
 import { useClockTicks } from '../shared/hooks/useExpiry';
+import { useLiveInvitations } from '../shared/hooks/useInvitations';
 import { useLiveNotices } from '../shared/hooks/useLiveNotices';
 import { useSocket } from '../shared/hooks/useSocket';
 
 /** Signed in or not. Unlike the others, it cannot navigate. */
 export function AppServices() {
   useConnectionWatch();
+  useKeepJoinLinks();
   return null;
 }
 
@@ -17,6 +23,9 @@ export function SignedInServices({ token }: { token: string }) {
   useAccountSync();
   useSocket(token);
   useQueueRunner(token);
+  useLiveInvitations();
+  useMembershipNews();
+  useFollowJoinLink();
   return null;
 }
 
@@ -24,9 +33,11 @@ export function MemberServices() {
   useClockTicks();
   useLiveDepartment();
   useLiveNotices();
+  useInvitationOffers();
   return null;
 }
 
 export function StaffServices() {
+  useFirstCodes();
   return null;
 }

@@ -1,5 +1,5 @@
 import { textLength } from '@pinweek/contract';
-import { useState, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fonts, radius, sizes, textStyles } from '../theme';
@@ -12,10 +12,12 @@ interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'maxLength'>
   error?: string;
   /** Shows a counter. Longer text is kept rather than cut, so that a paste loses nothing. */
   limit?: number;
+  /** A `TextLink` at the end of the label's line. */
+  action?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, value, error, limit, style, ...input }: Props) {
+export function TextField({ label, value, error, limit, action, style, ...input }: Props) {
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -25,6 +27,7 @@ export function TextField({ label, value, error, limit, style, ...input }: Props
           {label}
         </Text>
         {limit !== undefined && <Counter length={textLength(value)} max={limit} />}
+        {action}
       </View>
       <TextInput
         aria-label={label}

@@ -11,6 +11,10 @@ export function useUser(): User {
   return user;
 }
 
+export function hasProfile(user: User): boolean {
+  return user.displayName !== null && user.role !== null;
+}
+
 export type DepartmentUser = User & { departmentId: string; departmentName: string };
 
 export function isInDepartment(user: User): user is DepartmentUser {

@@ -1,5 +1,6 @@
 export { board } from './board';
 export { common } from './common';
+export { department } from './department';
 export { files } from './files';
 export { notice } from './notice';
 export { pendingSync } from './pendingSync';

@@ -1,0 +1,93 @@
+import type { SpaceCode } from '@pinweek/contract';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
+import { ErrorState } from '../../../shared/components/ErrorState';
+import { Gradient } from '../../../shared/components/Gradient';
+import { TitleBar } from '../../../shared/components/Header';
+import { ScreenBody } from '../../../shared/components/Screen';
+import { Skeleton } from '../../../shared/components/Skeleton';
+import { Text } from '../../../shared/components/Text';
+import { useJoinCodes } from '../../../shared/hooks/useJoining';
+import { useMember } from '../../../shared/hooks/useUser';
+import type { ScreenProps } from '../../../shared/routes';
+import { colors, spacing } from '../../../shared/theme';
+import { showErrorToast } from '../../../store/toast';
+import { formatCode } from './formatCode';
+import { copyCode, printPoster, shareCode } from './handOut';
+import { JoinQr } from './JoinQr';
+import { styles } from './qrCode.styles';
+
+const LARGEST_QR = 480;
+
+/** One space's code, as large as the screen allows, to hold up or put on a projector. */
+export function QrCodeScreen({ route }: ScreenProps<'QrCode'>) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { space } = route.params;
+  const { data: codes, error, isPending, refetch } = useJoinCodes();
+  const spaceCode = codes?.find((candidate) => candidate.space === space);
+
+  return (
+    <Gradient style={[styles.screen, { paddingTop: top }]}>
+      <View style={styles.titleBar}>
+        <TitleBar title={t(`common.spaceInFull.${space}`)} exit="close" />
+      </View>
+      <ScreenBody>
+        <View style={styles.middle}>
+          {isPending && <Skeleton cards={1} />}
+          {error && !spaceCode && (
+            <Card>
+              <ErrorState error={error} onRetry={refetch} />
+            </Card>
+          )}
+          {spaceCode && <LargeCode spaceCode={spaceCode} />}
+        </View>
+      </ScreenBody>
+    </Gradient>
+  );
+}
+
+function LargeCode({ spaceCode }: { spaceCode: SpaceCode }) {
+  const { t } = useTranslation();
+  const { departmentName } = useMember();
+  const { width } = useWindowDimensions();
+  const size = Math.min(width - 2 * spacing.page, LARGEST_QR);
+  const actions = [
+    { name: 'copy', run: () => copyCode(spaceCode) },
+    { name: 'share', run: () => shareCode(departmentName, spaceCode) },
+    { name: 'print', run: () => printPoster(departmentName, spaceCode) },
+  ] as const;
+
+  return (
+    <>
+      <View style={styles.card}>
+        <Text role="heading" variant="title" centered style={styles.words}>
+          {departmentName}
+        </Text>
+        <Text color={colors.muted} centered style={styles.words}>
+          {t('department.codes.scanToJoin')}
+        </Text>
+        <JoinQr spaceCode={spaceCode} size={size} margin={size / 7} />
+        <Text variant="title" centered selectable style={[styles.words, styles.code]}>
+          {formatCode(spaceCode.code)}
+        </Text>
+      </View>
+      <View style={styles.buttons}>
+        {actions.map(({ name, run }) => (
+          <Button
+            key={name}
+            label={t(`department.codes.${name}`)}
+            icon={name}
+            variant="outline"
+            compact
+            onPress={() => run().catch(showErrorToast)}
+            style={styles.button}
+          />
+        ))}
+      </View>
+    </>
+  );
+}

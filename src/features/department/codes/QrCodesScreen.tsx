@@ -1,0 +1,74 @@
+import type { SpaceCode } from '@pinweek/contract';
+import { useTranslation } from 'react-i18next';
+import { OfflineBanner } from '../../../shared/components/Banner';
+import { Card } from '../../../shared/components/Card';
+import { ErrorState } from '../../../shared/components/ErrorState';
+import { Header } from '../../../shared/components/Header';
+import { IconButton } from '../../../shared/components/IconButton';
+import { MenuHead } from '../../../shared/components/overlays/MenuHead';
+import { LinkRow } from '../../../shared/components/Row';
+import { Screen, ScreenBody } from '../../../shared/components/Screen';
+import { Skeleton } from '../../../shared/components/Skeleton';
+import { useJoinCodes } from '../../../shared/hooks/useJoining';
+import { useMember } from '../../../shared/hooks/useUser';
+import type { ScreenProps } from '../../../shared/routes';
+import { spaceTones } from '../../../shared/theme';
+import { openMenu } from '../../../store/menu';
+import { CodeCard } from './CodeCard';
+import { printPoster } from './handOut';
+
+export function QrCodesScreen({ navigation }: ScreenProps<'QrCodes'>) {
+  const { t } = useTranslation();
+  const { departmentName } = useMember();
+  const { data: codes, error, isPending, refetch } = useJoinCodes();
+
+  function choosePoster(choices: SpaceCode[]) {
+    openMenu({
+      head: (
+        <MenuHead title={t('department.codes.print')} detail={t('department.codes.printDetail')} />
+      ),
+      items: choices.map((spaceCode) => ({
+        icon: 'print',
+        tone: spaceTones[spaceCode.space],
+        label: t(`common.spaceInFull.${spaceCode.space}`),
+        onPress: () => printPoster(departmentName, spaceCode),
+      })),
+    });
+  }
+
+  const printButton = codes && (
+    <IconButton
+      icon="print"
+      label={t('department.codes.print')}
+      variant="glass"
+      onPress={() => choosePoster(codes)}
+    />
+  );
+
+  return (
+    <Screen>
+      <Header title={t('department.codes.title')} exit="back" action={printButton} />
+      <ScreenBody>
+        {isPending && <Skeleton />}
+        {error && !codes && <ErrorState error={error} onRetry={refetch} />}
+        {codes && (
+          <>
+            <OfflineBanner message={t('department.codes.offline')} />
+            {codes.map((spaceCode) => (
+              <CodeCard key={spaceCode.space} spaceCode={spaceCode} />
+            ))}
+            <Card>
+              <LinkRow
+                icon="members"
+                tone="blue"
+                label={t('department.members.title')}
+                hint={t('department.codes.membersHint')}
+                onPress={() => navigation.navigate('Members')}
+              />
+            </Card>
+          </>
+        )}
+      </ScreenBody>
+    </Screen>
+  );
+}

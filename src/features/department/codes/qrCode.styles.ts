@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, shadows, spacing } from '../../../shared/theme';
+
+export const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  titleBar: { paddingHorizontal: spacing.page, paddingTop: spacing.small },
+  middle: { flexGrow: 1, justifyContent: 'center', gap: spacing.page },
+  card: {
+    alignItems: 'center',
+    paddingVertical: spacing.wide,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+  },
+  words: { alignSelf: 'stretch', paddingHorizontal: spacing.page },
+  code: { letterSpacing: 3 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  button: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,93 @@
+import { joinRequestSchema } from '@pinweek/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { getStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { OfflineBanner } from '../../../shared/components/Banner';
+import { Card } from '../../../shared/components/Card';
+import { Form } from '../../../shared/components/Form';
+import { LinkRow } from '../../../shared/components/Row';
+import { Screen } from '../../../shared/components/Screen';
+import { SubmitButton } from '../../../shared/components/SubmitButton';
+import { TextField } from '../../../shared/components/TextField';
+import { TextLink } from '../../../shared/components/TextLink';
+import { useFormCheck } from '../../../shared/hooks/useFormCheck';
+import { isInDepartment, useUser } from '../../../shared/hooks/useUser';
+import type { ScreenProps } from '../../../shared/routes';
+import { showErrorToast } from '../../../store/toast';
+import { EntryHeader } from '../EntryHeader';
+import { ReceivedInvitations } from '../invitations/ReceivedInvitations';
+import { CodeScanner } from './CodeScanner';
+import { styles } from './join.styles';
+import { useHasJoinLink } from './joinLinks';
+import { explainingFailure, useJoinWithCode } from './useJoinWithCode';
+
+export function JoinScreen({ navigation }: ScreenProps<'Join'>) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const [code, setCode] = useState('');
+  const form = useFormCheck(joinRequestSchema, { code });
+  const joinWithCode = useJoinWithCode();
+  const typedJoin = useMutation({ mutationFn: joinWithCode });
+
+  // Somebody who came by a link is not asked for a camera that they don't need.
+  const hasLink = useHasJoinLink();
+  const needsCamera = useIsFocused() && !hasLink;
+
+  function enter(text: string) {
+    setCode(text);
+    if (typedJoin.isError) typedJoin.reset();
+  }
+
+  function send() {
+    if (!typedJoin.isPending) form.submit((valid) => typedJoin.mutate(valid.code));
+  }
+
+  return (
+    <Screen>
+      <EntryHeader title={t('department.join.title')} />
+      <Form
+        footer={<SubmitButton label={t('common.continue')} mutation={typedJoin} onPress={send} />}
+      >
+        <OfflineBanner message={t('department.join.offline')} />
+        <ReceivedInvitations />
+        {needsCamera ? (
+          <CodeScanner onCode={(scanned) => explainingFailure(() => joinWithCode(scanned))} />
+        ) : (
+          <View style={styles.viewfinder} />
+        )}
+        <TextField
+          label={t('department.join.code')}
+          placeholder={t('department.join.codePlaceholder')}
+          value={code}
+          error={form.errors.code}
+          onChangeText={enter}
+          onSubmitEditing={send}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="go"
+          action={
+            <TextLink
+              label={t('department.join.paste')}
+              onPress={() => getStringAsync().then(enter, showErrorToast)}
+            />
+          }
+        />
+        {!isInDepartment(user) && (
+          <Card style={styles.otherWay}>
+            <LinkRow
+              icon="department"
+              tone="green"
+              label={t('department.join.create')}
+              hint={t('department.join.createHint')}
+              onPress={() => navigation.replace('CreateDepartment')}
+            />
+          </Card>
+        )}
+      </Form>
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, RefreshControl, type ListRenderItem, type ViewStyle } from 'react-native';
+import { colors } from '../theme';
+import { messageOf } from '../utils/errors';
+import { Banner } from './Banner';
+import { ErrorState } from './ErrorState';
+import { usePageStyle } from './Screen';
+import { Skeleton } from './Skeleton';
+import { TextLink } from './TextLink';
+
+interface Paging {
+  isLoading: boolean;
+  error: Error | null;
+  loadMore(): void;
+  retry(): void;
+  refresh(): Promise<unknown>;
+}
+
+interface Props<Item> {
+  items: Item[];
+  renderItem: ListRenderItem<Item>;
+  list: Paging;
+  header?: ReactElement | null;
+  /** Shown when the list has loaded and holds nothing. */
+  empty: ReactElement;
+  contentStyle?: ViewStyle;
+  testID: string;
+}
+
+/** Cards that load a page at a time, with pull to refresh and the loading and error states. */
+export function PagedList<Item extends { id: string }>({
+  items,
+  list,
+  header,
+  empty,
+  contentStyle,
+  ...props
+}: Props<Item>) {
+  const pageStyle = usePageStyle();
+  const [isPulled, setIsPulled] = useState(false);
+
+  async function refresh() {
+    setIsPulled(true);
+    await list.refresh();
+    setIsPulled(false);
+  }
+
+  return (
+    <FlatList
+      data={items}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<NoCards list={list} empty={empty} />}
+      ListFooterComponent={items.length > 0 ? <AfterCards list={list} /> : null}
+      onEndReached={list.loadMore}
+      initialNumToRender={8}
+      windowSize={7}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[pageStyle, contentStyle]}
+      refreshControl={
+        <RefreshControl
+          refreshing={isPulled}
+          onRefresh={refresh}
+          colors={[colors.action]}
+          tintColor={colors.action}
+        />
+      }
+      {...props}
+    />
+  );
+}
+
+function NoCards({ list, empty }: { list: Paging; empty: ReactElement }) {
+  if (list.isLoading) return <Skeleton />;
+  if (list.error) return <ErrorState error={list.error} onRetry={list.retry} />;
+  return empty;
+}
+
+function AfterCards({ list }: { list: Paging }) {
+  const { t } = useTranslation();
+
+  if (list.isLoading) return <Skeleton cards={1} />;
+  if (!list.error) return null;
+  return (
+    <Banner icon="error" tone="red" message={messageOf(list.error)}>
+      <TextLink label={t('common.retry')} color={colors.danger} onPress={list.retry} />
+    </Banner>
+  );
+}
