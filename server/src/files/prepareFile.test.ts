@@ -45,6 +45,33 @@ test('a voice note with the 3GP brand is audio', async () => {
   expect(await prepare(note)).toMatchObject({ kind: 'audio', extension: 'm4a' });
 });
 
+test('an MP3 with padding after its tag is audio', async () => {
+  const voice = sample('voice.mp3');
+  const soundStart = voice.indexOf(0xff);
+  const padded = bytesOf(
+    voice.subarray(0, soundStart),
+    Buffer.alloc(700),
+    voice.subarray(soundStart),
+  );
+
+  expect(await prepare(padded)).toMatchObject({ mime: 'audio/mpeg', durationSec: 3 });
+});
+
+test.each([
+  ['sideways-with-gps.jpg', 2, '\xff\xfe\0\x02'],
+  ['transparent.png', 33, '\0\0\0\0IDAT\0\0\0\0'],
+  ['clip-with-gps.mp4', 32, '\0\0\0\x08free'],
+])('%s is refused when it is stuffed with empty parts', async (name, position, emptyPart) => {
+  const whole = sample(name);
+  const stuffed = bytesOf(
+    whole.subarray(0, position),
+    emptyPart.repeat(200_000),
+    whole.subarray(position),
+  );
+
+  await expect(prepare(stuffed)).rejects.toThrow(fileRefusals.damaged);
+});
+
 const LIMITS = [
   ['timetable.pdf', 25],
   ['transparent.png', 10],

@@ -46,8 +46,11 @@ function checkSize(file: PatchableFile, kind: AttachmentKind) {
 async function formatOf(file: PatchableFile): Promise<string | undefined> {
   const known = await fileTypeFromFile(file.path);
   if (known) return known.ext;
-  const opening = await file.read(0, PDF_HEADER_RANGE);
-  return /%PDF-\d\.\d/.test(opening.toString('latin1')) ? 'pdf' : undefined;
+
+  const opening = (await file.read(0, PDF_HEADER_RANGE)).toString('latin1');
+  // Tag editors leave padding between an MP3's tag and its sound, which hides the sound's header.
+  if (opening.startsWith('ID3')) return 'mp3';
+  return /%PDF-\d\.\d/.test(opening) ? 'pdf' : undefined;
 }
 
 async function prepareImage(file: PatchableFile, type: FileType, clean: (image: Buffer) => Buffer) {
@@ -58,7 +61,7 @@ async function prepareImage(file: PatchableFile, type: FileType, clean: (image: 
 
 async function prepareSound(file: PatchableFile, type: FileType): Promise<Content> {
   checkSize(file, 'audio');
-  const { hasSound, seconds } = await readSound(file.path);
+  const { hasSound, seconds } = await readSound(file, type.mime);
   if (!hasSound) throw damagedFile();
   return { ...type, seconds };
 }

@@ -1,5 +1,6 @@
 import { damagedFile } from '../refusals';
 import { EXIF_LABEL, orientationOnly } from './exif';
+import { MAX_IMAGE_PARTS } from './imageParts';
 
 const MARKER = 0xff;
 const END_OF_IMAGE = 0xd9;
@@ -12,7 +13,8 @@ const COLOUR_LABELS = ['JFIF\0', 'ICC_PROFILE\0', 'Adobe'];
 
 /** Skips what only looks like a marker: an escaped 0xFF, padding, and restarts inside a scan. */
 function findMarker(jpeg: Buffer, from: number): number {
-  for (let at = jpeg.indexOf(MARKER, from); at !== -1; at = jpeg.indexOf(MARKER, at + 1)) {
+  for (let at = from; at < jpeg.length - 1; at++) {
+    if (jpeg[at] !== MARKER) continue;
     const code = jpeg.readUInt8(at + 1);
     const isRestart = code >= 0xd0 && code <= 0xd7;
     if (code !== 0 && code !== MARKER && !isRestart) return at;
@@ -40,7 +42,8 @@ function keptPartOf(segment: Buffer): Buffer | null {
 export function jpegWithoutLocation(jpeg: Buffer): Buffer {
   const kept = [jpeg.subarray(0, 2)];
   let start = findMarker(jpeg, 2);
-  while (jpeg[start + 1] !== END_OF_IMAGE) {
+  for (let count = 0; jpeg[start + 1] !== END_OF_IMAGE; count++) {
+    if (count > MAX_IMAGE_PARTS) throw damagedFile();
     const statedEnd = start + 2 + jpeg.readUInt16BE(start + 2);
     const next = findMarker(jpeg, statedEnd);
     const end = jpeg[start + 1] === START_OF_SCAN ? next : statedEnd;

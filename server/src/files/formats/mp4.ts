@@ -4,8 +4,6 @@ import { sampleRanges, trackType } from './mp4Tracks';
 import type { PatchableFile } from './patchableFile';
 import { readSound, type Streams } from './streams';
 
-const MAX_TRACKS = 64;
-
 /** Cameras and editors write a location into these. Free space may hold an older copy of them. */
 const METADATA_BOXES = ['udta', 'meta', 'uuid', 'XMP_', 'free', 'skip'];
 /** The way down through the boxes that may hold metadata. */
@@ -27,7 +25,7 @@ export async function readMp4Streams(file: PatchableFile): Promise<Streams> {
   const movie = await boxesIn(file, pickBox(topLevel, 'moov'));
   const tracks = movie.filter(({ type }) => type === 'trak');
   const hasSamples = topLevel.some(({ type }) => type === 'mdat');
-  if (!hasSamples || tracks.length > MAX_TRACKS) throw damagedFile();
+  if (!hasSamples) throw damagedFile();
 
   const types: string[] = [];
   for (const track of tracks) types.push(await trackType(file, track));
@@ -35,7 +33,7 @@ export async function readMp4Streams(file: PatchableFile): Promise<Streams> {
   const header = await contentOf(file, pickBox(movie, 'mvhd'));
   // The header of a recording that was written in fragments may not cover them.
   const isFragmented = topLevel.some(({ type }) => type === 'moof');
-  const fragments = isFragmented ? await readSound(file.path) : null;
+  const fragments = isFragmented ? await readSound(file, 'video/mp4') : null;
   return {
     hasPicture: types.includes('vide'),
     hasSound: types.includes('soun'),

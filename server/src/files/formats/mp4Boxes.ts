@@ -7,7 +7,7 @@ const LONG_HEADER_BYTES = 16;
 const SIZE_RUNS_TO_END = 0;
 const SIZE_IS_64_BIT = 1;
 
-/** Far above what a recording of the largest accepted size holds. They bound the work on a bad file. */
+/** Far above what any real recording holds. They bound the memory that a bad file can take. */
 const MAX_BOXES = 100_000;
 const MAX_CONTENT_BYTES = 2 * 1024 * 1024;
 

@@ -1,7 +1,12 @@
 import type { FileHandle } from 'node:fs/promises';
+import { damagedFile } from '../refusals';
 
 const WINDOW_BYTES = 64 * 1024;
 const ZEROS = Buffer.alloc(1024 * 1024);
+
+/** Far above what any real recording needs. They bound the time that a bad file can take. */
+const MAX_READS = 3_000_000;
+const MAX_BLANKS = 50_000;
 
 export interface ByteRange {
   start: number;
@@ -23,8 +28,13 @@ export async function patchableFile(path: string, handle: FileHandle): Promise<P
   const { size } = await handle.stat();
   // Headers lie close together, so one read from disk serves many of them.
   let window = { start: 0, bytes: Buffer.alloc(0) };
+  let reads = 0;
+  let blanks = 0;
 
   async function read(start: number, length: number) {
+    reads += 1;
+    if (reads > MAX_READS) throw damagedFile();
+
     if (start < window.start || start + length > window.start + window.bytes.length) {
       const buffer = Buffer.allocUnsafe(Math.max(length, WINDOW_BYTES));
       const { bytesRead } = await handle.read({ buffer, position: start });
@@ -35,6 +45,9 @@ export async function patchableFile(path: string, handle: FileHandle): Promise<P
   }
 
   async function blank({ start, end }: ByteRange, header?: Buffer) {
+    blanks += 1;
+    if (blanks > MAX_BLANKS) throw damagedFile();
+
     let position = start;
     while (position < end) {
       const length = Math.min(ZEROS.length, end - position);

@@ -1,6 +1,7 @@
 import { crc32 } from 'node:zlib';
 import { damagedFile } from '../refusals';
 import { orientationOnly } from './exif';
+import { MAX_IMAGE_PARTS } from './imageParts';
 
 const SIGNATURE_BYTES = 8;
 /** A chunk's length and type come before its content, and a checksum after. */
@@ -25,9 +26,9 @@ export function pngWithoutLocation(png: Buffer): Buffer {
   const kept = [png.subarray(0, SIGNATURE_BYTES)];
   let start = SIGNATURE_BYTES;
   let type = '';
-  while (type !== 'IEND') {
+  for (let count = 0; type !== 'IEND'; count++) {
     const end = start + FRAME_BYTES + png.readUInt32BE(start);
-    if (end > png.length) throw damagedFile();
+    if (end > png.length || count > MAX_IMAGE_PARTS) throw damagedFile();
     const chunk = png.subarray(start, end);
     type = chunk.toString('latin1', 4, 8);
     if (KEPT_CHUNKS.includes(type)) kept.push(chunk);

@@ -1,4 +1,6 @@
-import { parseFile } from 'music-metadata';
+import { createReadStream } from 'node:fs';
+import { parseStream } from 'music-metadata';
+import type { PatchableFile } from './patchableFile';
 
 /** What a recording holds. */
 export interface Streams {
@@ -9,8 +11,11 @@ export interface Streams {
 }
 
 /** Reads a recording's sound. One that cannot be decoded has none. */
-export async function readSound(path: string): Promise<Streams> {
-  const metadata = await parseFile(path, { duration: true, skipCovers: true }).catch(() => null);
+export async function readSound({ path, size }: PatchableFile, mimeType: string): Promise<Streams> {
+  const bytes = createReadStream(path);
+  const options = { duration: true, skipCovers: true };
+  const metadata = await parseStream(bytes, { mimeType, size }, options).catch(() => null);
+  bytes.destroy();
   return {
     hasPicture: false,
     hasSound: metadata?.format.sampleRate !== undefined,

@@ -22,8 +22,6 @@ const CONTAINERS = [ID.segment, ID.info, ID.tracks, ID.track, ID.cluster];
 
 const MAX_HEADER_BYTES = 12;
 const FOUR_BYTE_SIZE = 0x10000000;
-/** Far above what a recording of the largest accepted size holds. It bounds the work on a bad file. */
-const MAX_ELEMENTS = 2_000_000;
 
 export interface Element extends ByteRange {
   id: number;
@@ -54,8 +52,7 @@ async function readElement(file: PatchableFile, start: number): Promise<Element>
 export async function* elementsOf(file: PatchableFile): AsyncGenerator<Element> {
   let position = 0;
   let end = file.size;
-  for (let count = 0; position < end; count++) {
-    if (count === MAX_ELEMENTS) throw damagedFile();
+  while (position < end) {
     const element = await readElement(file, position);
     yield element;
     if (element.id === ID.segment) end = element.end;

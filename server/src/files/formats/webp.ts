@@ -1,5 +1,6 @@
 import { damagedFile } from '../refusals';
 import { orientationOnly } from './exif';
+import { MAX_IMAGE_PARTS } from './imageParts';
 
 const HEADER_BYTES = 8;
 const FIRST_CHUNK = 12;
@@ -27,11 +28,11 @@ export function webpWithoutLocation(webp: Buffer): Buffer {
   const end = HEADER_BYTES + webp.readUInt32LE(4);
   const kept: Buffer[] = [Buffer.from('WEBP')];
   let start = FIRST_CHUNK;
-  while (start < end) {
+  for (let count = 0; start < end; count++) {
     const type = webp.toString('latin1', start, start + 4);
     const length = webp.readUInt32LE(start + 4);
     const content = webp.subarray(start + HEADER_BYTES, start + HEADER_BYTES + length);
-    if (content.length < length) throw damagedFile();
+    if (content.length < length || count > MAX_IMAGE_PARTS) throw damagedFile();
 
     if (PICTURE_CHUNKS.includes(type)) kept.push(chunkOf(type, content));
     if (type === 'VP8X') kept.push(chunkOf(type, withoutXmpFlag(content)));
