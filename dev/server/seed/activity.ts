@@ -1,4 +1,4 @@
-import { EMOJIS, REPORTS_TO_HIDE, searchableText } from '@pinweek/contract';
+import { EMOJIS, REPORTS_TO_HIDE, searchableText, type Attachment } from '@pinweek/contract';
 import type { Db } from '../../../server/src/db/database';
 import { TEST_LOGINS } from '../testLogins';
 import type { SampleComment, SampleNotice } from './notices';
@@ -51,15 +51,22 @@ async function addComment(tx: Db, noticeId: string, comment: SampleComment, minu
 }
 
 /** Written straight to the tables, since the API cannot post in the past. */
-export async function addNotice(tx: Db, departmentId: string, sample: SampleNotice): Promise<void> {
+export async function addNotice(
+  tx: Db,
+  departmentId: string,
+  sample: SampleNotice,
+  attachment: Attachment | null,
+): Promise<void> {
   const { title, body, by, spaces, hoursAgo, comments = [] } = sample;
+  const searchText = searchableText(title, body, attachment?.name);
   const { id } = await tx.one<{ id: string }>(
     `INSERT INTO notices
-       (id, department_id, author_id, spaces, title, body, search_text, created_at, expires_at)
-     VALUES (gen_random_uuid(), $1, (SELECT id FROM users WHERE email = $2), $3, $4, $5, $6,
-             now() - make_interval(hours => $7), now() + make_interval(hours => 168 - $7))
+       (id, department_id, author_id, spaces, title, body, search_text, file_key,
+        created_at, expires_at)
+     VALUES (gen_random_uuid(), $1, (SELECT id FROM users WHERE email = $2), $3, $4, $5, $6, $7,
+             now() - make_interval(hours => $8), now() + make_interval(hours => 168 - $8))
      RETURNING id`,
-    [departmentId, by, spaces, title, body, searchableText(title, body), hoursAgo],
+    [departmentId, by, spaces, title, body, searchText, attachment?.fileKey, hoursAgo],
   );
   await addReaders(tx, id, sample);
   for (const [index, comment] of comments.entries()) {

@@ -14,6 +14,8 @@ export interface SampleNotice {
   body: string;
   by: string;
   spaces: Space[];
+  /** `source` is in ./media. */
+  file?: { name: string; source: string };
   hoursAgo: number;
   /** The share of its audience that has opened it. */
   reach: number;
@@ -26,6 +28,7 @@ export const THIS_WEEK: SampleNotice[] = [
     body: 'Practicals start on Monday. Bring your ID card and your lab record.',
     by: STAFF.exams.email,
     spaces: ['ug'],
+    file: { name: 'Exam timetable.pdf', source: 'exam-timetable.pdf' },
     hoursAgo: 2,
     reach: 0.87,
     comments: [
@@ -66,6 +69,7 @@ export const THIS_WEEK: SampleNotice[] = [
     body: 'Everybody who uses the optics benches must go through this before their next session.',
     by: STAFF.labs.email,
     spaces: ['ug', 'pg'],
+    file: { name: 'Safety briefing.mp4', source: 'safety-briefing.mp4' },
     hoursAgo: 28,
     reach: 0.55,
   },
@@ -83,6 +87,7 @@ export const THIS_WEEK: SampleNotice[] = [
     body: 'Saturn is well placed this week. Meet on the roof of the east wing at 20:00, and dress warmly.',
     by: STAFF.head.email,
     spaces: ['ug', 'pg', 'alumni'],
+    file: { name: 'Observatory night.jpg', source: 'observatory-night.jpg' },
     hoursAgo: 70,
     reach: 0.6,
     comments: [
@@ -96,6 +101,7 @@ export const THIS_WEEK: SampleNotice[] = [
     body: 'The heating in Room 210 is being repaired. Same time, one floor down, until the end of term.',
     by: STAFF.research.email,
     spaces: ['ug'],
+    file: { name: 'Room change.m4a', source: 'room-change.m4a' },
     hoursAgo: 98,
     reach: 0.68,
   },
@@ -112,6 +118,7 @@ export const THIS_WEEK: SampleNotice[] = [
     body: 'Hand the signed form in at Room 104.',
     by: STAFF.office.email,
     spaces: ['ug', 'pg'],
+    file: { name: 'Scholarship form.pdf', source: 'scholarship-form.pdf' },
     hoursAgo: 160,
     reach: 0.74,
     comments: [

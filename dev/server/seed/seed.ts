@@ -3,6 +3,7 @@ import type { Db } from '../../../server/src/db/database';
 import { expireNotices } from '../../../server/src/notices/expiry';
 import { rebuildSummaries } from '../../../server/src/summary/summary';
 import { addNotice } from './activity';
+import { storeAttachment } from './attachments';
 import { seedDepartment } from './department';
 import { EARLIER_THIS_MONTH, THIS_WEEK } from './notices';
 
@@ -24,7 +25,8 @@ export async function seed(context: Context): Promise<void> {
   const { db } = context;
   const departmentId = await db.transaction(seedDepartment);
   for (const sample of await findMissingNotices(db, departmentId)) {
-    await db.transaction((tx) => addNotice(tx, departmentId, sample));
+    const attachment = await storeAttachment(context, sample);
+    await db.transaction((tx) => addNotice(tx, departmentId, sample, attachment));
   }
   await expireNotices(context);
   await rebuildSummaries(context);

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { open, rename, rm } from 'node:fs/promises';
-import type { IncomingMessage } from 'node:http';
 import { join } from 'node:path';
 import type { Attachment } from '@pinweek/contract';
 import type { Context } from '../context';
 import { refuse } from '../http/refusal';
 import { prepareFile } from './prepareFile';
 import { insertUpload } from './queries';
-import { receiveFile } from './receiveFile';
+
+/** Writes a file to `path`, and resolves to the name that it came under, if any. */
+type FileSource = (path: string) => Promise<string>;
 
 const STORAGE_FULL = 'The server has no room for more files. Tell whoever runs Pinweek for you.';
 
@@ -28,13 +29,13 @@ async function flushToDisk(path: string) {
 export async function storeUpload(
   { db, settings }: Context,
   uploaderId: string,
-  req: IncomingMessage,
+  source: FileSource,
 ): Promise<Attachment> {
   const id = randomUUID();
   const partPath = join(settings.filesDir, `${id}.part`);
   let path = partPath;
   try {
-    const givenName = await receiveFile(req, partPath);
+    const givenName = await source(partPath);
     const { extension, ...facts } = await prepareFile(partPath);
     const fileKey = `${id}.${extension}`;
 
