@@ -2,6 +2,7 @@ import { Cron } from 'croner';
 import { deleteIdleSignInCodes } from './auth/codeQueries';
 import { deleteLapsedSessions } from './auth/sessions';
 import type { Context } from './context';
+import { sweepFiles } from './files/cleanUp';
 import { expireNotices } from './notices/expiry';
 import { rebuildSummaries } from './summary/summary';
 
@@ -14,6 +15,7 @@ interface Job {
 
 const JOBS: Job[] = [
   { name: 'expiry', schedule: '*/15 * * * *', run: expireNotices },
+  { name: 'unused files', schedule: '@hourly', run: sweepFiles },
   { name: 'summaries', schedule: '@hourly', run: rebuildSummaries },
   { name: 'lapsed sessions', schedule: '@hourly', run: ({ db }) => deleteLapsedSessions(db) },
   { name: 'idle sign-in codes', schedule: '@hourly', run: ({ db }) => deleteIdleSignInCodes(db) },

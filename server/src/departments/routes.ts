@@ -3,6 +3,7 @@ import type { IRouter } from 'express';
 import { getUser } from '../account/queries';
 import { callerOf } from '../auth/caller';
 import type { Context } from '../context';
+import { deleteDiscardedFiles } from '../files/cleanUp';
 import { spaceParam } from '../http/params';
 import { announce } from '../realtime/changes';
 import { lockDepartmentOwner, requireDepartmentMember, requireDepartmentStaff } from './access';
@@ -10,7 +11,9 @@ import { createDepartment } from './create';
 import { deleteDepartment, transferOwnership } from './ownership';
 import { getDepartment, setSpaceComments } from './queries';
 
-export function addDepartmentRoutes(router: IRouter, { db }: Context): void {
+export function addDepartmentRoutes(router: IRouter, context: Context): void {
+  const { db } = context;
+
   router.post('/departments', async (req, res) => {
     const { name } = namedDepartmentSchema.parse(req.body);
     const department = await db.transaction((tx) => createDepartment(tx, callerOf(req).id, name));
@@ -29,6 +32,7 @@ export function addDepartmentRoutes(router: IRouter, { db }: Context): void {
       await deleteDepartment(tx, owner, name);
       return getUser(tx, owner.id);
     });
+    await deleteDiscardedFiles(context);
     res.json(user);
   });
 

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { context, db, emptyBoard, filesDir, refusalOf } from '../testing';
+import { expireNotices } from '../notices/expiry';
+import { age, context, db, emptyBoard, filesDir, refusalOf } from '../testing';
 import { sweepFiles } from './cleanUp';
 import { isOnDisk } from './testing/disk';
 
@@ -42,6 +43,36 @@ test('deleting a notice deletes its file', async () => {
   await staff.deleteNotice(notice);
 
   expect(isOnDisk(notice.attachment)).toBe(false);
+});
+
+test("the expiry job deletes an expired notice's file", async () => {
+  const { staff } = await emptyBoard();
+  const notice = await staff.postFile();
+  await age(notice, '7 days');
+
+  await expireNotices(context);
+
+  expect(isOnDisk(notice.attachment)).toBe(false);
+});
+
+test('deleting a department deletes its files', async () => {
+  const { staff, department, path } = await emptyBoard();
+  const notice = await staff.postFile();
+
+  await staff.delete(path, { name: department.name });
+
+  expect(isOnDisk(notice.attachment)).toBe(false);
+});
+
+test("a file outlives its uploader's account", async () => {
+  const { addColleague } = await emptyBoard();
+  const colleague = await addColleague();
+  const notice = await colleague.postFile();
+
+  await colleague.delete('/me');
+  await sweepFiles(context);
+
+  expect(isOnDisk(notice.attachment)).toBe(true);
 });
 
 test('an unused upload is swept after 24 hours, and not before', async () => {

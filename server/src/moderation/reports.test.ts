@@ -101,6 +101,15 @@ test.each([
   expect(await staff.moderation()).toMatchObject({ reported: [], reportedTotal: 0, latest });
 });
 
+test("a report goes with its reporter's account", async () => {
+  const { staff, classmate, comment } = await boardWithComment();
+  await classmate.report(comment);
+
+  await classmate.delete('/me');
+
+  expect(await staff.moderation()).toMatchObject({ reported: [], latest: [{ reportCount: 0 }] });
+});
+
 test('Moderation lists the most reported first, then the others by age', async () => {
   const board = await boardWithReports(2);
   const { staff, student, notice } = board;

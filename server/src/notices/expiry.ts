@@ -1,5 +1,6 @@
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { deleteDiscardedFiles } from '../files/cleanUp';
 import { announce } from '../realtime/changes';
 import { eraseNotices } from './queries';
 
@@ -21,9 +22,10 @@ async function expireBatch(tx: Db) {
   return ids.length;
 }
 
-export async function expireNotices({ db }: Context): Promise<void> {
+export async function expireNotices(context: Context): Promise<void> {
   let expired;
   do {
-    expired = await db.transaction(expireBatch);
+    expired = await context.db.transaction(expireBatch);
   } while (expired === BATCH_SIZE);
+  await deleteDiscardedFiles(context);
 }

@@ -1,5 +1,11 @@
 /** Turns each change into the events that this process's sockets may hear. */
-import { canSeeComment, isInAudience, type SharedNotice, type Space } from '@pinweek/contract';
+import {
+  canSeeComment,
+  isInAudience,
+  isStaffMember,
+  type SharedNotice,
+  type Space,
+} from '@pinweek/contract';
 import type { Db } from '../db/database';
 import { findPush } from '../push/queries';
 import type { Change } from './changes';
@@ -53,13 +59,15 @@ export function createDelivery(connections: Connections) {
     send(audienceOf(notice), { type: 'counts.changed', noticeId, ...counts });
   }
 
-  async function commentChanged(db: Db, noticeId: string, commentId: string) {
+  async function commentChanged(db: Db, noticeId: string, commentId: string, staffOnly = false) {
     const notice = await findLiveNotice(db, noticeId);
     if (!notice) return;
     const comment = (await findSharedComment(db, commentId)) ?? null;
     const seesIt = ({ listener }: Connection) => comment && canSeeComment(listener, comment);
 
-    const audience = audienceOf(notice);
+    const audience = audienceOf(notice).filter(
+      ({ listener }) => !staffOnly || isStaffMember(listener),
+    );
     const readers = audience.filter(seesIt);
     const others = audience.filter((connection) => !seesIt(connection));
     send(readers, { type: 'comment.changed', noticeId, commentId, comment });
@@ -96,7 +104,7 @@ export function createDelivery(connections: Connections) {
       case 'counts.changed':
         return countsChanged(db, change.noticeId);
       case 'comment.changed':
-        return commentChanged(db, change.noticeId, change.commentId);
+        return commentChanged(db, change.noticeId, change.commentId, change.staffOnly);
       case 'account.changed':
         return accountsChanged(db, connections.ofUser(change.userId));
       case 'sessions.changed':

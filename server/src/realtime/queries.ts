@@ -1,4 +1,5 @@
 import type { SharedComment, SharedNotice } from '@pinweek/contract';
+import { SHARED_COMMENT_COLUMNS } from '../comments/columns';
 import type { Db } from '../db/database';
 import { SHARED_NOTICE_COLUMNS } from '../notices/columns';
 import type { Listener } from './connections';
@@ -36,13 +37,5 @@ export function findRemovedNotice(db: Db, id: string): Promise<RemovedNotice | u
 }
 
 export function findSharedComment(db: Db, id: string): Promise<SharedComment | undefined> {
-  return db.first(
-    `SELECT c.id, c.notice_id AS "noticeId", c.author_id AS "authorId",
-            author_name(u.display_name) AS "authorName", c.by_staff AS "byStaff", c.text,
-            c.status, c.created_at AS "createdAt"
-     FROM comments c
-     LEFT JOIN users u ON u.id = c.author_id
-     WHERE c.id = $1`,
-    [id],
-  );
+  return db.first(`SELECT ${SHARED_COMMENT_COLUMNS} FROM comments c WHERE c.id = $1`, [id]);
 }
