@@ -20,10 +20,16 @@ const project = (platform, testMatch) => ({
   ],
   // The phone's build of axios needs XMLHttpRequest, which Node lacks.
   moduleNameMapper: { '^axios$': 'axios/dist/node/axios.cjs' },
+  // Real sockets and streams stall without these, so fake timers leave them alone.
+  fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/react-native-skia/jestSetup.js',
-    '<rootDir>/dev/testing/jest/nativeModules.ts',
+    '<rootDir>/dev/testing/jest/mocks.ts',
+  ],
+  setupFilesAfterEnv: [
+    '<rootDir>/dev/testing/jest/strictConsole.ts',
+    '<rootDir>/dev/testing/jest/lifecycle.ts',
   ],
 });
 
@@ -31,6 +37,8 @@ const ON_BOTH_PLATFORMS = ['<rootDir>/**/*.test.tsx', '<rootDir>/src/phone/**/*.
 const ON_ONE_PLATFORM = ['<rootDir>/(src|dev/testing)/**/*.test.ts', '<rootDir>/*.test.ts'];
 
 module.exports = {
+  globalSetup: '<rootDir>/dev/testing/jest/globalSetup.ts',
+  globalTeardown: '<rootDir>/dev/testing/jest/globalTeardown.ts',
   testTimeout: 60_000,
   projects: [
     project('ios', [...ON_BOTH_PLATFORMS, ...ON_ONE_PLATFORM]),

@@ -5,6 +5,7 @@ import { startServer, type RunningServer } from '../../server/src/server';
 import type { Settings } from '../../server/src/settings';
 import { acceptCookieAsBearer, browserSupport } from './browserSupport';
 import { createInbox } from './inbox';
+import { printRoute } from './printRoute';
 import { isTestLogin, TEST_CODE } from './testLogins';
 
 /** The real server, handed an inbox in place of SMTP, the test logins and what a browser needs. */
@@ -30,7 +31,7 @@ export async function startDevServer(
     log: createLog('warn'),
     mailer: { send },
     newSignInCode: (email) => (isTestLogin(email) ? TEST_CODE : randomSignInCode()),
-    middleware: [browserSupport(), inbox.router],
+    middleware: [browserSupport(), inbox.router, printRoute],
   });
   server.http.prependListener('upgrade', acceptCookieAsBearer);
   return server;

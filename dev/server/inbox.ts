@@ -1,7 +1,6 @@
 import { Router } from 'express';
 import type { Mail } from '../../server/src/mail/mailer';
-
-const LOOPBACK = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
+import { isFromThisComputer } from './localOnly';
 
 /** Keeps each address's last sign-in code, so that a test in another process can sign anybody in. */
 export function createInbox() {
@@ -14,8 +13,7 @@ export function createInbox() {
 
   const router = Router().get('/dev/inbox/:email', (req, res) => {
     const code = lastCodes.get(req.params.email.toLowerCase());
-    const isLocal = LOOPBACK.includes(req.socket.remoteAddress ?? '');
-    if (code && isLocal) res.json({ code });
+    if (code && isFromThisComputer(req)) res.json({ code });
     else res.sendStatus(404);
   });
 

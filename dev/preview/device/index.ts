@@ -1,0 +1,32 @@
+import type { Device } from '../../../src/shared/device';
+import { API_URL_KEY, PRINTER_URL_KEY } from '../storageKeys';
+import { compressVideo } from './compressVideo';
+import { openDatabase } from './database';
+import { openFileStore } from './files';
+import { PdfView } from './PdfView';
+import { createPrinter } from './printer';
+import { createSharing, listenForDrops } from './sharing';
+import { tokens } from './tokens';
+import { createTransfers } from './transfers';
+
+const DEV_SERVER = `http://${location.hostname}:4000`;
+
+export async function openBrowserDevice(): Promise<Device> {
+  const watchShares = listenForDrops();
+  const [files, database] = await Promise.all([openFileStore(), openDatabase()]);
+
+  return {
+    apiUrl: localStorage.getItem(API_URL_KEY) ?? DEV_SERVER,
+    tokens,
+    files,
+    transfers: createTransfers(files),
+    database,
+    printer: createPrinter(localStorage.getItem(PRINTER_URL_KEY) ?? DEV_SERVER),
+    sharing: createSharing(files),
+    PdfView,
+    compressVideo,
+    watchShares,
+    openSocket: (url) => new WebSocket(url),
+    reportError: (error) => window.reportError(error),
+  };
+}

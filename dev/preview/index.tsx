@@ -1,0 +1,19 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { prepareZXingModule } from 'barcode-detector';
+import { registerRootComponent } from 'expo';
+import { installDevice } from '../../src/shared/device';
+import { openBrowserDevice } from './device';
+
+const locateFile = (name: string) => `/vendor/${name}`;
+
+async function start() {
+  prepareZXingModule({ overrides: { locateFile } });
+  const [device] = await Promise.all([openBrowserDevice(), LoadSkiaWeb({ locateFile })]);
+  installDevice(device);
+
+  // Skia looks for its engine as it is imported, so the app is imported last.
+  const { App } = await import('../../App');
+  registerRootComponent(App);
+}
+
+start();

@@ -1,0 +1,33 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Pinweek preview</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* A phone draws no focus ring, scroll bar or tap highlight. */
+      * {
+        outline: none;
+        scrollbar-width: none;
+        -webkit-tap-highlight-color: transparent;
+      }
+    </style>
+    <script defer src="/vendor/sqlite3.js"></script>
+    <script type="module" src="/vendor/pdf.min.mjs"></script>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,57 @@
+/** Gives each test a new phone, online, with nothing in its memory or on its disk. */
+import { Agent } from 'node:http';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { cleanupAsync, configure } from '@testing-library/react-native';
+import axios from 'axios';
+import { queryClient } from '../../../src/shared/api/queryClient';
+import { installDevice } from '../../../src/shared/device';
+import { createTestPhone } from '../device';
+import { openLink, type Link } from '../link';
+import { serverUrl } from '../people';
+import { resetStores } from './stores';
+import { resetSystem } from './system';
+
+export let phone: ReturnType<typeof createTestPhone>;
+export let link: Link;
+
+const requests = new Agent();
+Object.assign(axios.defaults, { httpAgent: requests, proxy: false });
+
+// Replies come from a real server, on a computer that may be busy.
+configure({ asyncUtilTimeout: 10_000 });
+
+// React Query's five-minute clean-up timers would keep Jest from ending.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+/** As when the system ends the app: its requests die and its memory goes. Its disk stays. */
+export async function quitApp() {
+  await cleanupAsync();
+  queryClient.clear();
+  requests.destroy();
+  // One turn for the connections to close, and one for their requests to fail.
+  await nextTurn();
+  await nextTurn();
+  resetStores();
+  onlineManager.setOnline(true);
+}
+
+beforeEach(async () => {
+  resetSystem();
+  link = await openLink(serverUrl());
+  phone = createTestPhone(link.url);
+  installDevice(phone.device);
+});
+
+afterEach(async () => {
+  await quitApp();
+  jest.useRealTimers();
+  await AsyncStorage.clear();
+  link.close();
+  phone.erase();
+});

@@ -1,0 +1,159 @@
+/** People who act through the real API, to set the scene for a test or to check what it did. */
+import { randomUUID } from 'node:crypto';
+import type {
+  Attachment,
+  Comment,
+  CommentPage,
+  Emoji,
+  NewNotice,
+  Notice,
+  NoticeChanges,
+  NoticePage,
+  Role,
+  SignIn,
+  Space,
+  SpaceCode,
+  User,
+} from '@pinweek/contract';
+import axios from 'axios';
+import type { TestFile } from './files';
+
+type WithId = { id: string };
+type NoticeFields = Partial<NewNotice> & { file?: TestFile };
+export type Person = ReturnType<typeof actingAs>;
+
+/** Set by the test run's global set-up. */
+export const serverUrl = () => process.env.TEST_SERVER_URL as string;
+
+async function send<Reply>(method: string, url: string, data?: unknown, token?: string) {
+  const reply = await axios<Reply>({
+    baseURL: serverUrl(),
+    method,
+    url,
+    data,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    proxy: false,
+    validateStatus: null,
+  });
+  if (reply.status < 400) return reply.data;
+  throw new Error(`${method} ${url} answered ${reply.status}: ${JSON.stringify(reply.data)}`);
+}
+
+function actingAs({ token, user }: SignIn) {
+  const call = <Reply = unknown>(method: string, url: string, data?: unknown) =>
+    send<Reply>(method, url, data, token);
+  const department = `/departments/${user.departmentId}`;
+
+  function upload({ name, bytes }: TestFile) {
+    const form = new FormData();
+    form.append('name', name);
+    form.append('file', new Blob([new Uint8Array(bytes)]), 'upload');
+    return call<Attachment>('POST', '/uploads', form);
+  }
+
+  async function post({ file, ...fields }: NoticeFields = {}) {
+    const attachment = file && (await upload(file));
+    return call<Notice>('POST', '/notices', {
+      id: randomUUID(),
+      departmentId: user.departmentId,
+      title: 'Lab moved',
+      spaces: ['ug'],
+      fileKey: attachment?.fileKey,
+      ...fields,
+    });
+  }
+
+  async function joinCode(space: Space) {
+    const { codes } = await call<{ codes: SpaceCode[] }>('GET', `${department}/codes`);
+    return codes.find((code) => code.space === space)!.code;
+  }
+
+  return {
+    token,
+    user,
+    call,
+    me: () => call<User>('GET', '/me'),
+
+    joinCode,
+    regenerateCode: (space: Space) => call('POST', `${department}/codes/${space}/regenerate`),
+
+    upload,
+    post,
+    edit: ({ id }: WithId, changes: NoticeChanges) =>
+      call<Notice>('PATCH', `/notices/${id}`, changes),
+    deleteNotice: ({ id }: WithId) => call('DELETE', `/notices/${id}`),
+    board: async () => (await call<NoticePage>('GET', '/notices')).notices,
+    notice: ({ id }: WithId) => call<Notice>('GET', `/notices/${id}`),
+    view: ({ id }: WithId) => call('POST', `/notices/${id}/view`),
+    download: ({ id }: WithId) => call('POST', `/notices/${id}/download`),
+    react: ({ id }: WithId, emoji: Emoji | null) =>
+      call('POST', `/notices/${id}/reactions`, { emoji }),
+
+    comment: ({ id }: WithId, text: string) =>
+      call<Comment>('POST', `/notices/${id}/comments`, { id: randomUUID(), text }),
+    comments: async ({ id }: WithId) =>
+      (await call<CommentPage>('GET', `/notices/${id}/comments`)).comments,
+    report: ({ id }: WithId) => call('POST', `/comments/${id}/report`),
+    hide: ({ id }: WithId) => call('POST', `/comments/${id}/hide`),
+    restore: ({ id }: WithId) => call('POST', `/comments/${id}/restore`),
+    deleteComment: ({ id }: WithId) => call('DELETE', `/comments/${id}`),
+  };
+}
+
+/** Tests share one server, so each person gets an address of their own. */
+export const unusedEmail = () => `${randomUUID().slice(0, 8)}@example.edu`;
+
+export async function codeEmailedTo(email: string): Promise<string> {
+  const { code } = await send<{ code: string }>('GET', `/dev/inbox/${encodeURIComponent(email)}`);
+  return code;
+}
+
+/** With a new address, this is somebody who has not yet given a name or a role. */
+export async function signIn(email = unusedEmail()): Promise<Person> {
+  await send('POST', '/auth/request-code', { email });
+  const code = await codeEmailedTo(email);
+  return actingAs(await send<SignIn>('POST', '/auth/verify', { email, code }));
+}
+
+/** `person.user` is a snapshot. This takes a new one. */
+async function refreshed(person: Person): Promise<Person> {
+  return actingAs({ token: person.token, user: await person.me() });
+}
+
+/** Somebody with a name and a role, in no department. */
+export async function newcomer(role: Role, displayName = 'Sam Okafor'): Promise<Person> {
+  const person = await signIn();
+  await person.call('PATCH', '/me', { displayName, role });
+  return refreshed(person);
+}
+
+export async function ownerOf(name: string, displayName = 'Dr Anita Rao'): Promise<Person> {
+  const owner = await newcomer('staff', displayName);
+  await owner.call('POST', '/departments', { name });
+  return refreshed(owner);
+}
+
+export async function studentOf(staff: Person, space: Space, displayName?: string) {
+  const student = await newcomer('student', displayName);
+  await student.call('POST', '/join', { code: await staff.joinCode(space) });
+  return refreshed(student);
+}
+
+export async function colleagueOf(owner: Person, displayName = 'Dr Erik Lind') {
+  const colleague = await newcomer('staff', displayName);
+  const invitations = `/departments/${owner.user.departmentId}/invitations`;
+  const { id } = await owner.call<WithId>('POST', invitations, { email: colleague.user.email });
+  await colleague.call('POST', `/invitations/${id}/accept`, {});
+  return refreshed(colleague);
+}
+
+/** A new department with an empty board: its owner, and a student in each space. */
+export async function physics() {
+  const staff = await ownerOf('Physics');
+  const [ug, pg, alumni] = await Promise.all([
+    studentOf(staff, 'ug', 'Mira Patel'),
+    studentOf(staff, 'pg', 'Jonas Weber'),
+    studentOf(staff, 'alumni', 'Grace Lin'),
+  ]);
+  return { staff, ug, pg, alumni };
+}
