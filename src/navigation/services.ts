@@ -10,6 +10,7 @@ import { useQueueRunner } from '../shared/hooks/useQueue';
 import { useClockTicks } from '../shared/hooks/useExpiry';
 import { useLiveInvitations } from '../shared/hooks/useInvitations';
 import { useLiveNotices } from '../shared/hooks/useLiveNotices';
+import { useOfflineReading } from '../shared/hooks/useOfflineReading';
 import { useSocket } from '../shared/hooks/useSocket';
 
 /** Signed in or not. Unlike the others, it cannot navigate. */
@@ -33,6 +34,7 @@ export function MemberServices() {
   useClockTicks();
   useLiveDepartment();
   useLiveNotices();
+  useOfflineReading();
   useInvitationOffers();
   return null;
 }

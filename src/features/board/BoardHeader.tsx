@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CountBadge } from '../../shared/components/CountBadge';
 import { HeaderBand } from '../../shared/components/Header';
 import { IconButton } from '../../shared/components/IconButton';
 import { SpacePill } from '../../shared/components/Pill';
 import { Text } from '../../shared/components/Text';
+import { useWaitingCount } from '../../shared/hooks/useQueue';
 import { useMember } from '../../shared/hooks/useUser';
 import { colors } from '../../shared/theme';
 import { useClockStore } from '../../store/clock';
@@ -49,15 +51,19 @@ export function BoardHeader({ children }: { children: ReactNode }) {
 function StaffButtons() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const count = useWaitingCount();
+  const label = t('board.pendingSync');
 
   return (
     <>
       <IconButton
-        icon="synced"
-        label={t('board.pendingSync')}
+        icon={count > 0 ? 'syncing' : 'synced'}
+        label={count > 0 ? t('common.withWaiting', { label, count }) : label}
         variant="glass"
         onPress={() => navigation.navigate('PendingSync')}
-      />
+      >
+        <CountBadge count={count} tone="amber" />
+      </IconButton>
       <IconButton
         icon="qrCode"
         label={t('board.qrCodes')}

@@ -7,7 +7,7 @@ import { OfflineBanner } from '../../shared/components/Banner';
 import { NoticeList } from '../../shared/components/notice/NoticeList';
 import { Screen } from '../../shared/components/Screen';
 import { Segmented } from '../../shared/components/Segmented';
-import { useNoticeList } from '../../shared/hooks/useNoticeList';
+import { useBoard } from '../../shared/hooks/useNoticeList';
 import { useUser } from '../../shared/hooks/useUser';
 import { useIsOffline } from '../../store/connection';
 import { styles } from './board.styles';
@@ -21,7 +21,7 @@ export function BoardScreen() {
   const isStaff = isStaffMember(useUser());
   const isOffline = useIsOffline();
   const [space, setSpace] = useState<Space>('ug');
-  const list = useNoticeList(isStaff ? { space } : {});
+  const list = useBoard(isStaff ? space : undefined);
 
   const compose = () => navigation.navigate('Compose', { mode: 'new', space });
 

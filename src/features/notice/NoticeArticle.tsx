@@ -1,17 +1,18 @@
-import type { Notice } from '@pinweek/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../shared/components/Card';
 import { Age, TimeLeftPill } from '../../shared/components/notice/NoticeTimes';
+import { UnsentStatus } from '../../shared/components/notice/UnsentStatus';
 import { SpacePill } from '../../shared/components/Pill';
 import { Text } from '../../shared/components/Text';
+import type { ShownNotice } from '../../shared/offline/queue';
 import { colors } from '../../shared/theme';
 import { formatWeekday } from '../../shared/utils/dates';
 import { LinkedText } from './LinkedText';
 import { styles } from './notice.styles';
 import { NoticeReach } from './NoticeReach';
 
-export function NoticeArticle({ notice }: { notice: Notice }) {
+export function NoticeArticle({ notice }: { notice: ShownNotice }) {
   const { t } = useTranslation();
 
   return (
@@ -20,10 +21,12 @@ export function NoticeArticle({ notice }: { notice: Notice }) {
         {notice.spaces.map((space) => (
           <SpacePill key={space} space={space} />
         ))}
-        <TimeLeftPill
-          expiresAt={notice.expiresAt}
-          earlyLabel={t('notice.expires', { day: formatWeekday(notice.expiresAt) })}
-        />
+        {!notice.unsent && (
+          <TimeLeftPill
+            expiresAt={notice.expiresAt}
+            earlyLabel={t('notice.expires', { day: formatWeekday(notice.expiresAt) })}
+          />
+        )}
       </View>
       <Text role="heading" variant="title" selectable>
         {notice.title}
@@ -33,7 +36,7 @@ export function NoticeArticle({ notice }: { notice: Notice }) {
         {notice.editedAt && ` · ${t('notice.edited')}`}
       </Text>
       {notice.body !== '' && <LinkedText text={notice.body} />}
-      <NoticeReach notice={notice} />
+      {notice.unsent ? <UnsentStatus noticeId={notice.id} /> : <NoticeReach notice={notice} />}
     </Card>
   );
 }

@@ -1,8 +1,8 @@
-import type { Notice } from '@pinweek/contract';
 import { ScreenBody } from '../../shared/components/Screen';
+import type { ShownNotice } from '../../shared/offline/queue';
 import { NoticeArticle } from './NoticeArticle';
 
-export function NoticeContent({ notice }: { notice: Notice }) {
+export function NoticeContent({ notice }: { notice: ShownNotice }) {
   return (
     <ScreenBody>
       <NoticeArticle notice={notice} />

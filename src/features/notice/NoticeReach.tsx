@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Figure } from '../../shared/components/notice/Figure';
 import { useAudienceLine } from '../../shared/hooks/useAudienceLine';
+import { useSavedNotice } from '../../shared/hooks/useSavedNotices';
 import { useUser } from '../../shared/hooks/useUser';
 import { styles } from './notice.styles';
 
@@ -18,6 +19,14 @@ export function NoticeReach({ notice }: { notice: Notice }) {
     <View style={styles.reach}>
       <Figure icon="view" text={views} />
       <Figure icon="download" text={t('notice.counts.download', { count: notice.downloadCount })} />
+      {!notice.attachment && <SavedMark noticeId={notice.id} />}
     </View>
   );
+}
+
+/** For a notice that is all text. One with a file says this beside the file. */
+function SavedMark({ noticeId }: { noticeId: string }) {
+  const { t } = useTranslation();
+  const saved = useSavedNotice(noticeId, true);
+  return saved.data ? <Figure icon="synced" text={t('notice.availableOffline')} /> : null;
 }

@@ -11,8 +11,8 @@ import { useOpening } from './useOpening';
 
 export function NoticeScreen({ route }: ScreenProps<'Notice'>) {
   const { t } = useTranslation();
-  const { notice, ...absence } = useNotice(route.params.noticeId);
-  useOpening(notice);
+  const { notice, published, ...absence } = useNotice(route.params.noticeId);
+  useOpening(published);
 
   return (
     <Screen>
@@ -28,7 +28,9 @@ export function NoticeScreen({ route }: ScreenProps<'Notice'>) {
   );
 }
 
-function Absence({ goneReason, error, refetch }: Omit<ReturnType<typeof useNotice>, 'notice'>) {
+type AbsenceProps = Pick<ReturnType<typeof useNotice>, 'goneReason' | 'error' | 'refetch'>;
+
+function Absence({ goneReason, error, refetch }: AbsenceProps) {
   if (goneReason) return <GoneNotice reason={goneReason} />;
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   return <Skeleton cards={2} />;

@@ -1,15 +1,30 @@
-import type { Notice } from '@pinweek/contract';
-import { useEffect } from 'react';
-import { changeNotice } from '../../shared/hooks/noticeQueries';
+import { isStaffMember, type Notice } from '@pinweek/contract';
+import { useEffect, useLayoutEffect } from 'react';
+import { markViewed } from '../../shared/hooks/noticeQueries';
+import { useUser } from '../../shared/hooks/useUser';
+import { retryFile, saveNotice } from '../../shared/offline/cache';
 import { countView } from '../../shared/offline/engagement';
+import { useIsCacheOpen } from '../../store/cacheIndex';
 
-/** Marks a notice as read once it is on screen, and counts the view. */
+/** Saves the notice on screen to the phone, and counts a student's view of it. */
 export function useOpening(notice: Notice | undefined): void {
+  const isStaff = isStaffMember(useUser());
+  const isCacheOpen = useIsCacheOpen();
   const id = notice?.id;
+  const isUnread = !isStaff && notice?.viewed === false;
+
+  // Before the effects of the screen's parts, which add to the saved notice.
+  useLayoutEffect(() => {
+    if (notice && isCacheOpen) void saveNotice(notice);
+  }, [notice, isCacheOpen]);
 
   useEffect(() => {
-    if (!id) return;
-    changeNotice(id, (known) => ({ ...known, viewed: true }));
+    if (id && isCacheOpen) retryFile(id);
+  }, [id, isCacheOpen]);
+
+  useEffect(() => {
+    if (!id || !isUnread) return;
+    markViewed(id);
     countView(id);
-  }, [id]);
+  }, [id, isUnread]);
 }

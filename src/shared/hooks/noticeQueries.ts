@@ -4,6 +4,7 @@ import { infiniteQueryOptions, queryOptions, type InfiniteData } from '@tanstack
 import { editQueries } from '../api/editQueries';
 import { isGone, isRefusal } from '../api/errors';
 import { queryClient } from '../api/queryClient';
+import { changeSavedNotice, forgetNotice } from '../offline/cache';
 import { fetchNotice, fetchNotices } from '../services/notices';
 import { isListedIn, newestFirst, type NoticeFilter } from '../utils/noticeLists';
 import { createSignal } from '../utils/signal';
@@ -19,23 +20,30 @@ type Finding =
 
 export const noticeRemoved = createSignal<{ noticeId: string; reason: RemovalReason }>();
 
+export const byCursor = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: NoticePage) => page.nextCursor,
+};
+
 export const noticeListQuery = (filter: NoticeFilter) =>
   infiniteQueryOptions({
     queryKey: [...LISTS, filter],
     queryFn: ({ pageParam }) => fetchNotices({ ...filter, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...byCursor,
   });
 
 export const noticeQuery = (id: string) =>
   queryOptions({ queryKey: [...NOTICES, 'one', id], queryFn: () => findNotice(id) });
 
+/** A notice that the server says is gone leaves the phone too. */
 export async function findNotice(id: string): Promise<Finding> {
   try {
     return { notice: await fetchNotice(id) };
   } catch (error) {
     if (!isGone(error)) throw error;
-    return { goneReason: isRefusal(error, 'expired') ? 'expired' : 'deleted' };
+    const goneReason = isRefusal(error, 'expired') ? 'expired' : 'deleted';
+    removeNotice(id, goneReason);
+    return { goneReason };
   }
 }
 
@@ -66,6 +74,11 @@ export function changeNotice(id: string, change: (notice: Notice) => Notice): vo
   editQueries<Finding>(noticeQuery(id).queryKey, (found) =>
     found.notice ? { notice: change(found.notice) } : found,
   );
+  void changeSavedNotice(id, change);
+}
+
+export function markViewed(id: string): void {
+  changeNotice(id, (notice) => ({ ...notice, viewed: true }));
 }
 
 /** A notice older than every loaded page is left for the page that will bring it. */
@@ -83,11 +96,13 @@ function withNotice(data: Pages, notice: Notice): Pages {
 
 /** Takes in a new or edited notice. One from the socket keeps the reader's own view and reaction. */
 export function putNotice(latest: SharedNotice | Notice): void {
+  // A repeated post is answered with its notice, even one that has gone since.
+  if (latest.status !== 'active') return removeNotice(latest.id, latest.status);
   const notice: Notice = { viewed: false, myReaction: null, ...latest };
 
   changeNotice(latest.id, (known) => ({ ...known, ...latest }));
   editQueries<Finding>(noticeQuery(latest.id).queryKey, (found) =>
-    found.goneReason === 'retargeted' ? { notice } : found,
+    found.goneReason ? { notice } : found,
   );
   editQueries<Pages>(LISTS, (data, key) =>
     isListedIn(key.at(-1) as NoticeFilter)(notice) ? withNotice(data, notice) : data,
@@ -99,5 +114,6 @@ export function removeNotice(noticeId: string, reason: RemovalReason): void {
     editPages(data, (notices) => notices.filter(({ id }) => id !== noticeId)),
   );
   editQueries<Finding>(noticeQuery(noticeId).queryKey, () => ({ goneReason: reason }));
+  void forgetNotice(noticeId);
   noticeRemoved.emit({ noticeId, reason });
 }

@@ -1,31 +1,71 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import type { Notice, Space } from '@pinweek/contract';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { readClock } from '../../store/clock';
-import { isListedIn, type NoticeFilter } from '../utils/noticeLists';
-import { noticeListQuery, noticesIn } from './noticeQueries';
+import { useIsOffline } from '../../store/connection';
+import { queryClient } from '../api/queryClient';
+import { isListedIn, newestFirst, type NoticeFilter } from '../utils/noticeLists';
+import { noticeListQuery, NOTICES, noticesIn } from './noticeQueries';
 import { useUnexpired } from './useExpiry';
+import { useSavedNotices } from './useSavedNotices';
+import { useShownBoard, useShownNotices } from './useShown';
 
-export type NoticeListState = ReturnType<typeof useNoticeList>;
+export type NoticeListState = ReturnType<typeof useBoard>;
 
-/** A board or a search, newest first. */
-export function useNoticeList({ space, q }: NoticeFilter) {
-  const server = useInfiniteQuery(noticeListQuery({ space, q }));
-  const listed = useMemo(
-    () => noticesIn(server.data).filter(isListedIn({ space, q })),
-    [server.data, space, q],
+function merged(fetched: Notice[], saved: Notice[]): Notice[] {
+  const byId = new Map([...saved, ...fetched].map((notice) => [notice.id, notice]));
+  return [...byId.values()].sort(newestFirst);
+}
+
+async function loadNextPage(pages: UseInfiniteQueryResult): Promise<void> {
+  if (!pages.hasNextPage || pages.isFetchingNextPage || pages.isFetchNextPageError) return;
+  // A list asks only once as it nears its end, so this waits for a refresh that is under way.
+  if (pages.isRefetching) await pages.refetch({ cancelRefetch: false });
+  await pages.fetchNextPage({ cancelRefetch: false });
+}
+
+async function refresh(): Promise<void> {
+  readClock();
+  await queryClient.invalidateQueries({ queryKey: NOTICES });
+}
+
+/** The server's list. The saved notices stand in until it comes, and fill it out while offline. */
+function useNoticeList(filter: NoticeFilter, { asksServer }: { asksServer: boolean }) {
+  const isOffline = useIsOffline();
+  const server = useInfiniteQuery({ ...noticeListQuery(filter), enabled: asksServer });
+  const fetchedPages = asksServer ? server.data : undefined;
+
+  const usesSaved = isOffline || !fetchedPages;
+  const saved = useSavedNotices(filter, usesSaved);
+  const savedPages = usesSaved ? saved.data : undefined;
+
+  const known = useMemo(
+    () => merged(noticesIn(fetchedPages), noticesIn(savedPages)),
+    [fetchedPages, savedPages],
   );
+  const source = isOffline ? saved : server;
 
   return {
-    notices: useUnexpired(listed),
-    isLoading: server.isPending || server.isFetchingNextPage,
-    error: server.error,
-    loadMore() {
-      if (server.hasNextPage && !server.isFetching) void server.fetchNextPage();
-    },
+    notices: useUnexpired(known),
+    isLoading: source.isPending || source.isFetchingNextPage,
+    error: source.error,
+    loadMore: () => loadNextPage(source),
     retry: () => (server.isFetchNextPageError ? server.fetchNextPage() : server.refetch()),
-    async refresh() {
-      readClock();
-      await server.refetch();
-    },
+    refresh,
   };
+}
+
+/** Students give no space: they have only their own. */
+export function useBoard(space?: Space) {
+  const list = useNoticeList({ space }, { asksServer: true });
+  return { ...list, notices: useShownBoard(list.notices, space) };
+}
+
+/** Searches the server's board when online, and the saved notices when not. */
+export function useSearch(q: string): NoticeListState {
+  const list = useNoticeList({ q }, { asksServer: !useIsOffline() });
+  const shown = useShownNotices(list.notices);
+  // An edit, sent or waiting, can take a notice out of the results.
+  const notices = useMemo(() => shown.filter(isListedIn({ q })), [shown, q]);
+  return { ...list, notices };
 }

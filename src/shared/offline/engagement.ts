@@ -6,6 +6,7 @@ import { currentSession } from '../../store/session';
 import { isGone } from '../api/errors';
 import { recordDownload, recordView } from '../services/notices';
 import { oneAtATime } from '../utils/oneAtATime';
+import { createSignal } from '../utils/signal';
 
 interface Engagement {
   noticeId: string;
@@ -18,12 +19,21 @@ export const unsentEngagements = createSavedStore<{ unsent: Engagement[] }>({
   empty: { unsent: [] },
 });
 
+/** Carries the notice's id. */
+export const viewCounted = createSignal<string>();
+
 const inTurn = oneAtATime();
 
 /** Resolves to whether the matter is closed. The server counts a repeat only once. */
-function send({ noticeId, kind }: Engagement): Promise<boolean> {
+async function send({ noticeId, kind }: Engagement): Promise<boolean> {
   const record = kind === 'view' ? recordView : recordDownload;
-  return record(noticeId).then(() => true, isGone);
+  try {
+    await record(noticeId);
+  } catch (error) {
+    return isGone(error);
+  }
+  if (kind === 'view') viewCounted.emit(noticeId);
+  return true;
 }
 
 async function sendOldestFirst(): Promise<void> {

@@ -2,6 +2,7 @@ import { dismissDialogs } from '../../store/dialog';
 import { closeMenu } from '../../store/menu';
 import { useToldStore } from '../../store/told';
 import { queryClient } from '../api/queryClient';
+import { closeCache } from '../offline/cache';
 import { unsentEngagements } from '../offline/engagement';
 import { queueStorage } from '../offline/queue/storage';
 import { removePartialDownloads } from '../services/files';
@@ -34,4 +35,5 @@ export async function forgetDepartmentData(): Promise<void> {
   closeMenu();
   dismissDialogs();
   queryClient.removeQueries();
+  await closeCache();
 }

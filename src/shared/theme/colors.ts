@@ -22,6 +22,8 @@ export const colors = {
   card: '#FFFFFF',
   /** A quiet panel inside a card. */
   inset: '#F9F8F5',
+  /** Behind the words that a search matched. */
+  highlight: '#FBE2A7',
   line: '#E7E4DE',
   fieldLine: '#8E918F',
   scrim: 'rgba(21, 32, 43, 0.55)',

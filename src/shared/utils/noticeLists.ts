@@ -21,7 +21,11 @@ export function isListedIn({ space, q = '' }: NoticeFilter) {
   };
 }
 
-/** The server's order, ties included. */
+/** Sorts as the server's board does, ties included. */
+export function positionOf({ createdAt, id }: SharedNotice): string {
+  return `${createdAt} ${id}`;
+}
+
 export function newestFirst(a: SharedNotice, b: SharedNotice): number {
-  return a.createdAt + a.id > b.createdAt + b.id ? -1 : 1;
+  return positionOf(a) > positionOf(b) ? -1 : 1;
 }

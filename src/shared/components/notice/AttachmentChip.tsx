@@ -5,15 +5,16 @@ import { formatDuration } from '../../utils/dates';
 import { formatSize } from '../../utils/fileSize';
 import { Text } from '../Text';
 import { TintedIcon } from '../TintedIcon';
+import { Highlighted } from './Highlighted';
 
-export function AttachmentChip({ attachment }: { attachment: Attachment }) {
+export function AttachmentChip({ attachment, query }: { attachment: Attachment; query?: string }) {
   const { kind, name, sizeBytes, durationSec } = attachment;
 
   return (
     <View style={styles.chip}>
       <TintedIcon icon={kind} tone={kindTones[kind]} size={32} square />
-      <Text variant="detailStrong" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
-        {name}
+      <Text variant="detailStrong" numberOfLines={1} style={styles.name}>
+        <Highlighted text={name} query={query} lead={12} />
       </Text>
       <Text variant="detail" color={colors.muted}>
         {durationSec ? formatDuration(durationSec) : formatSize(sizeBytes)}

@@ -1,9 +1,10 @@
-import { isStaffMember, type Notice } from '@pinweek/contract';
+import { isStaffMember } from '@pinweek/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUser } from '../../hooks/useUser';
+import type { ShownNotice } from '../../offline/queue';
 import { colors } from '../../theme';
 import { Avatar } from '../Avatar';
 import { cardStyle } from '../Card';
@@ -11,10 +12,18 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { AttachmentChip } from './AttachmentChip';
 import { CardCounts } from './CardCounts';
+import { Highlighted } from './Highlighted';
 import { styles } from './noticeCard.styles';
 import { Age, TimeLeftPill } from './NoticeTimes';
+import { UnsentStatus } from './UnsentStatus';
 
-export const NoticeCard = memo(function NoticeCard({ notice }: { notice: Notice }) {
+interface Props {
+  notice: ShownNotice;
+  /** The search that found it, whose matches are highlighted. */
+  query?: string;
+}
+
+export const NoticeCard = memo(function NoticeCard({ notice, query }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isStaff = isStaffMember(useUser());
@@ -38,19 +47,23 @@ export const NoticeCard = memo(function NoticeCard({ notice }: { notice: Notice 
             <View role="img" aria-label={t('notice.unread')} style={styles.unread} />
           )}
         </View>
-        <Text variant="heading" numberOfLines={3}>
-          {notice.title}
+        <Text variant="heading">
+          <Highlighted text={notice.title} query={query} />
         </Text>
         {notice.body !== '' && (
           <Text color={colors.muted} numberOfLines={2} style={styles.body}>
-            {notice.body}
+            <Highlighted text={notice.body.replace(/\s+/g, ' ')} query={query} lead={30} />
           </Text>
         )}
-        {notice.attachment && <AttachmentChip attachment={notice.attachment} />}
-        <View style={styles.foot}>
-          <CardCounts counts={notice} showsReach={isStaff} />
-          <TimeLeftPill expiresAt={notice.expiresAt} />
-        </View>
+        {notice.attachment && <AttachmentChip attachment={notice.attachment} query={query} />}
+        {notice.unsent ? (
+          <UnsentStatus noticeId={notice.id} />
+        ) : (
+          <View style={styles.foot}>
+            <CardCounts counts={notice} showsReach={isStaff} />
+            <TimeLeftPill expiresAt={notice.expiresAt} />
+          </View>
+        )}
       </Touchable>
     </View>
   );

@@ -1,5 +1,5 @@
-import type { Notice } from '@pinweek/contract';
-import { useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, type ViewStyle } from 'react-native';
 import type { NoticeListState } from '../../hooks/useNoticeList';
@@ -14,17 +14,18 @@ import { NoticeCard } from './NoticeCard';
 
 interface Props {
   list: NoticeListState;
-  header?: ReactElement | null;
+  /** For search results. */
+  query?: string;
   /** Shown when the list has loaded and holds nothing. */
   empty: ReactElement;
   contentStyle?: ViewStyle;
 }
 
-const renderCard = ({ item }: { item: Notice }) => <NoticeCard notice={item} />;
-
-export function NoticeList({ list, header, empty, contentStyle }: Props) {
+export function NoticeList({ list, query, empty, contentStyle }: Props) {
   const pageStyle = usePageStyle();
   const [isPulled, setIsPulled] = useState(false);
+  const scroller = useRef<FlatList>(null);
+  useScrollToTop(scroller);
 
   async function refresh() {
     setIsPulled(true);
@@ -34,10 +35,10 @@ export function NoticeList({ list, header, empty, contentStyle }: Props) {
 
   return (
     <FlatList
+      ref={scroller}
       testID="notice-list"
       data={list.notices}
-      renderItem={renderCard}
-      ListHeaderComponent={header}
+      renderItem={({ item }) => <NoticeCard notice={item} query={query} />}
       ListEmptyComponent={<NoCards list={list} empty={empty} />}
       ListFooterComponent={list.notices.length > 0 ? <AfterCards list={list} /> : null}
       onEndReached={list.loadMore}

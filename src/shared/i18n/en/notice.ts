@@ -17,10 +17,22 @@ export const notice = {
   seenBy_other: 'Seen by {{count}} students',
   seenByOf_one: 'Seen by {{seen}} of {{count}} student',
   seenByOf_other: 'Seen by {{seen}} of {{count}} students',
+  availableOffline: 'Available offline',
+  unsent: {
+    queued: 'Queued',
+    uploading: 'Uploading · {{percent}}%',
+    sending: 'Sending…',
+    retrying: 'Trying again soon',
+    failed: 'Not sent',
+    done: 'Sent',
+  },
   linkFailed: 'No app on this phone can open that link.',
   gone: {
     expired: { title: 'This notice has expired', message: 'Notices stay up for 7 days.' },
-    deleted: { title: 'This notice is no longer here', message: 'Staff have taken it down.' },
+    deleted: {
+      title: 'This notice is no longer here',
+      message: 'It was deleted, or is meant for another space.',
+    },
     retargeted: {
       title: 'This notice is no longer here',
       message: 'Staff have moved it to another space.',

@@ -1,0 +1,35 @@
+/** Reads of the phone's cache. They stay fresh until the cache says that it changed. */
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useIsCacheOpen } from '../../store/cacheIndex';
+import { queryClient } from '../api/queryClient';
+import { readSavedNotice, readSavedNotices } from '../offline/cache';
+import type { NoticeFilter } from '../utils/noticeLists';
+import { byCursor } from './noticeQueries';
+
+const SAVED = 'savedNotices';
+
+function useCacheRead(isWanted: boolean) {
+  const isOpen = useIsCacheOpen();
+  return { enabled: isOpen && isWanted, staleTime: Infinity, gcTime: 0 };
+}
+
+export function useSavedNotices(filter: NoticeFilter, isWanted: boolean) {
+  return useInfiniteQuery({
+    queryKey: [SAVED, filter],
+    queryFn: ({ pageParam }) => readSavedNotices({ ...filter, cursor: pageParam }),
+    ...byCursor,
+    ...useCacheRead(isWanted),
+  });
+}
+
+export function useSavedNotice(id: string, isWanted: boolean) {
+  return useQuery({
+    queryKey: [SAVED, id],
+    queryFn: () => readSavedNotice(id),
+    ...useCacheRead(isWanted),
+  });
+}
+
+export function rereadSavedNotices(): void {
+  void queryClient.invalidateQueries({ queryKey: [SAVED] });
+}

@@ -1,0 +1,140 @@
+/** The cache's SQL. Each write is one statement, so a kill leaves nothing half done. */
+import {
+  PAGE_SIZE,
+  searchTerms,
+  type Comment,
+  type Notice,
+  type NoticeListQuery,
+  type NoticePage,
+} from '@pinweek/contract';
+import type { Database } from '../../device/database';
+import { foldedTextOf, positionOf } from '../../utils/noticeLists';
+
+/** One reader's rows. A reader is an account in one department and space. */
+export interface Shelf {
+  db: Database;
+  reader: string;
+}
+
+export interface IndexEntry {
+  id: string;
+  expiresAt: string;
+  fileKey: string | null;
+  sizeBytes: number;
+}
+
+export function entryOf({ id, expiresAt, attachment }: Notice): IndexEntry {
+  return {
+    id,
+    expiresAt,
+    fileKey: attachment?.fileKey ?? null,
+    sizeBytes: attachment?.sizeBytes ?? 0,
+  };
+}
+
+export function selectIndex({ db, reader }: Shelf): Promise<IndexEntry[]> {
+  return db.all(
+    `SELECT id, expires_at AS expiresAt, file_key AS fileKey, size_bytes AS sizeBytes
+     FROM notices
+     WHERE reader = ?`,
+    [reader],
+  );
+}
+
+export function upsertNotice({ db, reader }: Shelf, notice: Notice): Promise<void> {
+  const { id, expiresAt, fileKey, sizeBytes } = entryOf(notice);
+  return db.run(
+    `INSERT INTO notices (
+       reader, id, position, spaces, expires_at, opened_at, file_key, size_bytes, search_text, notice
+     )
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+     ON CONFLICT (reader, id) DO UPDATE
+     SET spaces = excluded.spaces, file_key = excluded.file_key, size_bytes = excluded.size_bytes,
+         search_text = excluded.search_text, notice = excluded.notice
+     WHERE notice <> excluded.notice`,
+    [
+      reader,
+      id,
+      positionOf(notice),
+      notice.spaces.join(' '),
+      expiresAt,
+      new Date().toISOString(),
+      fileKey,
+      sizeBytes,
+      foldedTextOf(notice),
+      JSON.stringify(notice),
+    ],
+  );
+}
+
+export async function selectNotice({ db, reader }: Shelf, id: string): Promise<Notice | null> {
+  const [row] = await db.all<{ notice: string }>(
+    'SELECT notice FROM notices WHERE reader = ? AND id = ?',
+    [reader, id],
+  );
+  return row ? JSON.parse(row.notice) : null;
+}
+
+const TRIGRAM_LENGTH = 3;
+const asPhrase = (term: string) => `"${term.replaceAll('"', '""')}"`;
+
+/** The index knows nothing shorter than a trigram, so a term like "pg" is looked for in the text. */
+function conditionFor(term: string) {
+  return [...term].length < TRIGRAM_LENGTH
+    ? { sql: 'AND instr(search_text, ?) > 0', value: term }
+    : { sql: 'AND key IN (SELECT rowid FROM notice_search(?))', value: asPhrase(term) };
+}
+
+/** Answers as `GET /notices` does. */
+export async function selectPage(
+  { db, reader }: Shelf,
+  { space, q = '', cursor }: NoticeListQuery,
+): Promise<NoticePage> {
+  const conditions = searchTerms(q).map(conditionFor);
+  const rows = await db.all<{ notice: string }>(
+    `SELECT notice
+     FROM notices INDEXED BY notices_in_order
+     WHERE reader = ?
+       AND position < coalesce(?, 'latest')
+       ${conditions.map(({ sql }) => sql).join(' ')}
+       AND instr(spaces, ?) > 0
+     ORDER BY position DESC
+     LIMIT ${PAGE_SIZE + 1}`,
+    [reader, cursor ?? null, ...conditions.map(({ value }) => value), space ?? ''],
+  );
+
+  const notices = rows.slice(0, PAGE_SIZE).map((row): Notice => JSON.parse(row.notice));
+  const last = rows.length > PAGE_SIZE ? notices.at(-1) : undefined;
+  return { notices, nextCursor: last ? positionOf(last) : null };
+}
+
+export function deleteNotices({ db, reader }: Shelf, ids: string[]): Promise<void> {
+  return db.run('DELETE FROM notices WHERE reader = ? AND id IN (SELECT value FROM json_each(?))', [
+    reader,
+    JSON.stringify(ids),
+  ]);
+}
+
+export function deleteOtherReaders({ db, reader }: Shelf): Promise<void> {
+  return db.run('DELETE FROM notices WHERE reader <> ?', [reader]);
+}
+
+export async function selectComments({ db, reader }: Shelf, id: string): Promise<Comment[] | null> {
+  const [row] = await db.all<{ comments: string | null }>(
+    'SELECT comments FROM notices WHERE reader = ? AND id = ?',
+    [reader, id],
+  );
+  return row?.comments ? JSON.parse(row.comments) : null;
+}
+
+export function updateComments(
+  { db, reader }: Shelf,
+  id: string,
+  comments: Comment[],
+): Promise<void> {
+  return db.run('UPDATE notices SET comments = ? WHERE reader = ? AND id = ?', [
+    JSON.stringify(comments),
+    reader,
+    id,
+  ]);
+}
