@@ -15,7 +15,7 @@ export type ServerEvent =
   | { type: 'comment.changed'; noticeId: string; commentId: string; comment: SharedComment | null }
   /** The user's own profile, membership or invitations changed. */
   | { type: 'account.changed' }
-  /** A space's comment switch, the staff or the owner changed. */
+  /** A space's comment switch or code, the staff or the owner changed. */
   | { type: 'department.changed' }
   | { type: 'push'; push: Push }
   | { type: 'heartbeat' };

@@ -1,13 +1,11 @@
-/** Node reports a refused connection to a name with two addresses by its code alone. */
-const oneLine = ({ message, code }: NodeJS.ErrnoException) => message.split('\n')[0] || code;
-
 /** For entry points: closes the server on SIGTERM or Ctrl-C, or says in one line why it can't start. */
 export async function runUntilStopped(
   start: () => Promise<{ close(): Promise<void> }>,
 ): Promise<void> {
   const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   const server = await start().catch((error) => {
-    process.stderr.write(`Pinweek can't start. ${oneLine(error)}\n`);
+    const [reason] = error.message.split('\n');
+    process.stderr.write(`Pinweek can't start. ${reason}\n`);
     process.exit(1);
   });
   await stopSignal;

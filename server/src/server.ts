@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdir } from 'node:fs/promises';
+import { access, constants, mkdir } from 'node:fs/promises';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
@@ -33,10 +33,20 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+async function prepareFolder(path: string) {
+  await mkdir(path, { recursive: true });
+  await access(path, constants.W_OK);
+}
+
+/** A refused connection to a name with two addresses has a code, but no message. */
+const blame = (setting: string) => (cause: NodeJS.ErrnoException) => {
+  throw new Error(`Check ${setting}: ${cause.message || cause.code}`, { cause });
+};
+
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { settings, mailer, log, newSignInCode = randomSignInCode, middleware = [] } = options;
-  await mkdir(settings.filesDir, { recursive: true });
-  await migrate(settings.databaseUrl, log);
+  await prepareFolder(settings.filesDir).catch(blame('FILES_DIR'));
+  await migrate(settings.databaseUrl, log).catch(blame('DATABASE_URL'));
 
   const db = openDatabase(settings.databaseUrl, log);
   const counts = createCountAnnouncer(db, log);
@@ -46,7 +56,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const http = createHttpServer(createApp(context, middleware));
   const jobs = await startJobs(context);
   const sockets = await serveSockets(http, context);
-  await once(http.listen(settings.port, settings.host), 'listening');
+  await once(http.listen(settings.port, settings.host), 'listening').catch(blame('PORT and HOST'));
 
   async function close() {
     await Promise.all([drain(http), sockets.close(), jobs.close()]);

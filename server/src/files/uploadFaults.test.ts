@@ -6,7 +6,7 @@ import { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { fileRefusals, MB } from '@pinweek/contract';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
-import { emptyBoard, refusalOf, server, startTestServer } from '../testing';
+import { emptyBoard, refusalOf, server, anotherServer } from '../testing';
 import { watchDisk } from './testing/disk';
 import { sample, sampleOfSize } from './testing/samples';
 
@@ -92,8 +92,7 @@ test('a form that ends in the middle of its file is refused, and leaves nothing 
 
 test('a stalled upload is dropped', async () => {
   const { staff } = await emptyBoard();
-  const impatient = await startTestServer();
-  onTestFinished(() => impatient.close());
+  const impatient = await anotherServer();
   impatient.http.timeout /= 1000;
 
   const [error] = await once(beginUpload(staff, { through: impatient }), 'error');

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { requireDepartmentStaff } from '../departments/access';
 import { spaceParam } from '../http/params';
 import { limitPerAddress } from '../http/rateLimits';
+import { announce } from '../realtime/changes';
 import { joinWithCode, leaveDepartment, previewJoin } from './join';
 import { issueJoinCode, listJoinCodes } from './queries';
 
@@ -19,7 +20,10 @@ export function addJoiningRoutes(router: IRouter, { db }: Context): void {
   router.post('/departments/:id/codes/:space/regenerate', async (req, res) => {
     const { departmentId } = requireDepartmentStaff(req);
     const space = spaceParam(req);
-    const code = await db.transaction((tx) => issueJoinCode(tx, departmentId, space));
+    const code = await db.transaction(async (tx) => {
+      await announce(tx, { type: 'department.changed', departmentId });
+      return issueJoinCode(tx, departmentId, space);
+    });
     res.json(code);
   });
 

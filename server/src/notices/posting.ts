@@ -1,10 +1,22 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Actor, NewNotice, Notice, NoticeChanges } from '@pinweek/contract';
+import {
+  hasExpired,
+  type Actor,
+  type NewNotice,
+  type Notice,
+  type NoticeChanges,
+} from '@pinweek/contract';
 import type { Db } from '../db/database';
 import { claimUpload } from '../files/queries';
 import { refuse } from '../http/refusal';
 import { announce } from '../realtime/changes';
 import { eraseNotices, findOwnNotice, insertNotice, saveNotice } from './queries';
+
+/** A notice is over at its time, whether or not the job has erased it yet. */
+function asItStands(notice: Notice): Notice {
+  if (notice.status !== 'active' || !hasExpired(notice, Date.now())) return notice;
+  return { ...notice, status: 'expired', title: '', body: '', attachment: null };
+}
 
 /** A repeat changes nothing, and gives its author the notice as it now stands. */
 export async function postNotice(
@@ -19,7 +31,7 @@ export async function postNotice(
   const isNew = await insertNotice(tx, author.id, draft);
   const notice = await findOwnNotice(tx, author.id, draft);
   if (!notice) throw refuse('conflict', 'Another notice already has this id.');
-  if (!isNew) return { notice, isNew };
+  if (!isNew) return { notice: asItStands(notice), isNew };
 
   if (draft.fileKey) {
     notice.attachment = await claimUpload(tx, author.id, draft.fileKey);

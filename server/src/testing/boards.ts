@@ -78,3 +78,15 @@ export function age(notice, interval) {
 export function inParallel(count, action) {
   return Promise.all(Array.from({ length: count }, (_, index) => action(index)));
 }
+
+/** All the text that the database holds of a notice and its comments. */
+export async function storedTextOf(notice) {
+  const { text } = await db.one(
+    `SELECT concat(title, body, search_text,
+                   (SELECT string_agg(text, '') FROM comments WHERE notice_id = $1)) AS text
+     FROM notices
+     WHERE id = $1`,
+    [notice.id],
+  );
+  return text;
+}

@@ -47,3 +47,10 @@ export async function refusalOf(request) {
   if (!outcome) throw new Error('The request was not refused.');
   return { status: outcome.status, code: outcome.code, message: outcome.message };
 }
+
+/** How many replies had each status: `{ 201: 1, 409: 3 }`. */
+export function tally(replies) {
+  const counts = {};
+  for (const { status } of replies) counts[status] = (counts[status] ?? 0) + 1;
+  return counts;
+}

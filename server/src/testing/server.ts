@@ -2,7 +2,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll } from 'vitest';
+import { afterAll, onTestFinished } from 'vitest';
 import { createThrowawayDatabase } from '../../../dev/server/databases';
 import { createLog } from '../log';
 import { startServer } from '../server';
@@ -14,8 +14,7 @@ const sentMail = [];
 export const mailTo = (email) => sentMail.filter((mail) => mail.to === email);
 export const lastCodeFor = (email) => mailTo(email).at(-1).text.match(/\d{6}/)[0];
 
-/** A further server on the same database and files. Close it when the test ends. */
-export async function startTestServer({ settings = {}, ...options } = {}) {
+async function startTestServer({ settings = {}, ...options } = {}) {
   const running = await startServer({
     settings: {
       databaseUrl: database.url,
@@ -30,6 +29,13 @@ export async function startTestServer({ settings = {}, ...options } = {}) {
     ...options,
   });
   return { ...running, url: `http://127.0.0.1:${running.port}` };
+}
+
+/** A further server on the same database and files, which closes with the test. */
+export async function anotherServer(options) {
+  const other = await startTestServer(options);
+  onTestFinished(other.close);
+  return other;
 }
 
 export const server = await startTestServer();

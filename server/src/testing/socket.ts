@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { expect, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
+import { signIn } from './people';
 
 export const eventually = (check) => vi.waitFor(check, { timeout: 10_000, interval: 10 });
 
@@ -24,5 +25,21 @@ export async function openSocket(token, { url }, options = {}) {
       return latest;
     });
 
-  return { socket, events, heard, hears, closed };
+  /** Everything that the changes so far will ever send here, so it can show that nothing came. */
+  async function allHeard(type) {
+    await changesDelivered({ url });
+    socket.ping();
+    await Promise.race([once(socket, 'pong'), closed]);
+    return type ? heard(type) : events;
+  }
+
+  return { socket, events, heard, hears, allHeard, closed };
+}
+
+/** A server delivers changes in order: once a new one has arrived, all earlier ones have gone out. */
+export async function changesDelivered(server) {
+  const bystander = await signIn();
+  const phone = await bystander.through(server).listen();
+  await bystander.patch('/me', {});
+  await phone.hears('account.changed');
 }

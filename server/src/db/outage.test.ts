@@ -1,0 +1,84 @@
+import pg from 'pg';
+import { afterAll, afterEach, expect, test } from 'vitest';
+import { context, db, emptyBoard, eventually, refusalOf, signedOut } from '../testing';
+
+const { name } = await db.one(`SELECT current_database() AS name`);
+const admin = new pg.Client(context.settings.databaseUrl.replace(name, 'postgres'));
+await admin.connect();
+afterAll(() => admin.end());
+
+/** Touches only this file's throw-away database. */
+function cutConnections() {
+  return admin.query(
+    `SELECT pg_terminate_backend(pid)
+     FROM pg_stat_activity
+     WHERE datname = $1 AND application_name = 'pinweek'`,
+    [name],
+  );
+}
+
+async function takeDatabaseDown() {
+  await admin.query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+  await eventually(async () => expect((await cutConnections()).rows).toEqual([]));
+}
+
+async function bringDatabaseBack() {
+  await admin.query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
+  await eventually(() => signedOut.get('/health'));
+}
+
+afterEach(bringDatabaseBack);
+
+test('without the database, health, reads and writes get 503', async () => {
+  const { student } = await emptyBoard();
+  await takeDatabaseDown();
+
+  const requests = [
+    signedOut.get('/health'),
+    student.board(),
+    signedOut.post('/auth/request-code', { email: student.email }),
+  ];
+
+  for (const refusal of await Promise.all(requests.map(refusalOf))) {
+    expect(refusal).toMatchObject({ status: 503, code: 'unavailable' });
+  }
+});
+
+test('without the database, a socket is refused with 503', async () => {
+  const { student } = await emptyBoard();
+  await takeDatabaseDown();
+
+  await expect(student.listen()).rejects.toThrow('503');
+});
+
+test('a write that is cut half way gets 503 and changes nothing', async () => {
+  const { staff } = await emptyBoard();
+  const notice = await staff.postNotice();
+  const waitingForLock = `SELECT FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'`;
+
+  let edit;
+  const holdingTheNotice = db.transaction(async (tx) => {
+    await tx.run(`LOCK notices IN SHARE MODE`);
+    edit = refusalOf(staff.edit(notice, { title: 'Lab cancelled' }));
+    await eventually(async () => expect(await db.run(waitingForLock, [name])).toBe(1));
+    await takeDatabaseDown();
+  });
+
+  await expect(holdingTheNotice).rejects.toThrow();
+  expect(await edit).toMatchObject({ status: 503 });
+  await bringDatabaseBack();
+  expect(await staff.open(notice)).toEqual(notice);
+});
+
+test('sockets are dropped so that phones refetch, and then hear again', async () => {
+  const { staff, student } = await emptyBoard();
+  const before = await eventually(student.listen);
+
+  await takeDatabaseDown();
+  await before.closed;
+  await bringDatabaseBack();
+
+  const after = await eventually(student.listen);
+  await staff.postNotice();
+  expect(await after.allHeard()).toMatchObject([{ type: 'notice.created' }]);
+});
