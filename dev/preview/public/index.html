@@ -23,6 +23,10 @@
         scrollbar-width: none;
         -webkit-tap-highlight-color: transparent;
       }
+      /* A webcam is shown mirrored, and a phone's back camera is not. */
+      video {
+        transform: none !important;
+      }
     </style>
     <script defer src="/vendor/sqlite3.js"></script>
     <script type="module" src="/vendor/pdf.min.mjs"></script>
