@@ -9,8 +9,6 @@ import { downloadFile, uploadFile } from './files';
 const timetable = sample('timetable.pdf');
 const never = () => new Promise(() => {});
 
-afterEach(() => jest.useRealTimers());
-
 async function fileOnPhone({ bytes } = timetable) {
   await signInPhoneAs(await ownerOf('Physics'));
   await device().files.write('file.pdf', bytes);

@@ -7,10 +7,11 @@ import {
   noticeIdOf,
   targetOf,
   type Delivery,
-  type NoticeContent,
   type PendingAction,
   type PendingPost,
 } from './actions';
+
+type PendingEdit = PendingAction & { type: 'editNotice' };
 
 export function withDelivery(
   actions: PendingAction[],
@@ -41,13 +42,24 @@ export function withDiscarded(actions: PendingAction[], id: string): PendingActi
   return [...others, newAction({ type: 'deleteNotice', payload }, post.departmentId)];
 }
 
-function rewritten(post: PendingPost, changes: Partial<NoticeContent>): PendingPost {
+function rewritten(post: PendingPost, edit: PendingEdit): PendingPost {
+  const { changes } = edit.payload;
   const hasNewFile = changes.file !== undefined;
   return {
     ...post,
     ...(hasNewFile && { ...FRESH_START, fileKey: null }),
     payload: { ...post.payload, ...changes },
   };
+}
+
+/** A post that the server does not have takes in its edits, so students never see the old text. */
+function withEditsFoldedIn(actions: PendingAction[], post: PendingPost): PendingAction[] {
+  const isItsEdit = (action: PendingAction): action is PendingEdit =>
+    action.type === 'editNotice' && action.payload.noticeId === post.id;
+
+  const edited = retried(actions.filter(isItsEdit).reduce(rewritten, post));
+  const others = actions.filter((action) => !isItsEdit(action));
+  return others.map((action) => (action === post ? edited : action));
 }
 
 /** A new action goes last, unless it changes a post that has not left the phone. */
@@ -57,8 +69,7 @@ export function withAdded(actions: PendingAction[], added: PendingAction): Pendi
   if (added.type === 'deleteNotice') return withDiscarded(actions, post.id);
 
   if (added.type === 'editNotice' && !post.mayHaveArrived) {
-    const edited = retried(rewritten(post, added.payload.changes));
-    return actions.map((action) => (action === post ? edited : action));
+    return withEditsFoldedIn([...actions, added], post);
   }
   return [...withRetried(actions, post.id), added];
 }

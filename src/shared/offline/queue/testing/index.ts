@@ -16,7 +16,6 @@ export { holdCalls } from './network';
 export * from './requests';
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 export function runQueue() {
   const { token, user } = currentSession();
