@@ -4,7 +4,11 @@ import { colors, radius, shadows, sizes, spacing } from '../../shared/theme';
 export const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   titles: { flex: 1, gap: 2, paddingLeft: spacing.tight },
-  banner: { paddingHorizontal: spacing.page, paddingTop: spacing.gap },
+  banner: {
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.gap,
+    paddingBottom: spacing.tight,
+  },
   clearOfButton: { paddingBottom: sizes.fab + 2 * spacing.page },
   buttonPlace: {
     position: 'absolute',

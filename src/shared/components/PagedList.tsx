@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, type ListRenderItem, type ViewStyle } from 'react-native';
 import { colors } from '../theme';
@@ -39,6 +40,8 @@ export function PagedList<Item extends { id: string }>({
 }: Props<Item>) {
   const pageStyle = usePageStyle();
   const [isPulled, setIsPulled] = useState(false);
+  const scroller = useRef<FlatList>(null);
+  useScrollToTop(scroller);
 
   async function refresh() {
     setIsPulled(true);
@@ -48,6 +51,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlatList
+      ref={scroller}
       data={items}
       ListHeaderComponent={header}
       ListEmptyComponent={<NoCards list={list} empty={empty} />}

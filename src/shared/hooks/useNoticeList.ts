@@ -1,5 +1,9 @@
 import type { Notice, Space } from '@pinweek/contract';
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { readClock } from '../../store/clock';
 import { useIsOffline } from '../../store/connection';
@@ -29,13 +33,20 @@ async function refresh(): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: NOTICES });
 }
 
-/** The server's list. The saved notices stand in until it comes, and fill it out while offline. */
+/**
+ * The server's list. The saved notices fill it out while offline, and stand in until it comes,
+ * with the list of the filter before: the caller leaves out those that no longer fit.
+ */
 function useNoticeList(filter: NoticeFilter, { asksServer }: { asksServer: boolean }) {
   const isOffline = useIsOffline();
-  const server = useInfiniteQuery({ ...noticeListQuery(filter), enabled: asksServer });
+  const server = useInfiniteQuery({
+    ...noticeListQuery(filter),
+    enabled: asksServer,
+    placeholderData: keepPreviousData,
+  });
   const fetchedPages = asksServer ? server.data : undefined;
 
-  const usesSaved = isOffline || !fetchedPages;
+  const usesSaved = isOffline || !fetchedPages || server.isPlaceholderData;
   const saved = useSavedNotices(filter, usesSaved);
   const savedPages = usesSaved ? saved.data : undefined;
 
@@ -47,8 +58,8 @@ function useNoticeList(filter: NoticeFilter, { asksServer }: { asksServer: boole
 
   return {
     notices: useUnexpired(known),
-    isLoading: source.isPending || source.isFetchingNextPage,
-    error: source.error,
+    isLoading: source.isPending || source.isPlaceholderData || source.isFetchingNextPage,
+    error: source.isFetching ? null : source.error,
     loadMore: () => loadNextPage(source),
     retry: () => (server.isFetchNextPageError ? server.fetchNextPage() : server.refetch()),
     refresh,

@@ -1,5 +1,5 @@
 /** Reads of the phone's cache. They stay fresh until the cache says that it changed. */
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsCacheOpen } from '../../store/cacheIndex';
 import { queryClient } from '../api/queryClient';
 import { readSavedNotice, readSavedNotices } from '../offline/cache';
@@ -17,6 +17,7 @@ export function useSavedNotices(filter: NoticeFilter, isWanted: boolean) {
   return useInfiniteQuery({
     queryKey: [SAVED, filter],
     queryFn: ({ pageParam }) => readSavedNotices({ ...filter, cursor: pageParam }),
+    placeholderData: keepPreviousData,
     ...byCursor,
     ...useCacheRead(isWanted),
   });

@@ -5,6 +5,7 @@ export { files } from './files';
 export { notice } from './notice';
 export { pendingSync } from './pendingSync';
 export { queue } from './queue';
+export { search } from './search';
 export { settings } from './settings';
 export { signIn } from './signIn';
 export { time } from './time';

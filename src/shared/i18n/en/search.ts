@@ -2,6 +2,7 @@ export const search = {
   field: 'Search notices',
   online: 'Searching the whole board',
   offline: "You're offline. Searching the notices that you opened.",
+  tooLong: 'That is too long to search for',
   intro: {
     title: 'Find a notice',
     message: 'Search titles, details and the names of attached files.',
