@@ -28,6 +28,10 @@
         transform: none !important;
       }
     </style>
+    <script>
+      // SQLite warns that it cannot use a kind of storage which the preview does not ask for.
+      window.sqlite3ApiConfig = { warn() {} };
+    </script>
     <script defer src="/vendor/sqlite3.js"></script>
     <script type="module" src="/vendor/pdf.min.mjs"></script>
   </head>
