@@ -3,10 +3,12 @@ import { prepareZXingModule } from 'barcode-detector';
 import { registerRootComponent } from 'expo';
 import { installDevice } from '../../src/shared/device';
 import { openBrowserDevice } from './device';
+import { standInForNetwork } from './network';
 
 const locateFile = (name: string) => `/vendor/${name}`;
 
 async function start() {
+  standInForNetwork();
   prepareZXingModule({ overrides: { locateFile } });
   const [device] = await Promise.all([openBrowserDevice(), LoadSkiaWeb({ locateFile })]);
   installDevice(device);

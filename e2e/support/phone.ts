@@ -2,7 +2,12 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Browser, Locator, Page, Route } from '@playwright/test';
-import { API_URL_KEY, PRINTER_URL_KEY, TOKEN_KEY } from '../../dev/preview/storageKeys';
+import {
+  API_URL_KEY,
+  PRINTER_URL_KEY,
+  STARTS_OFFLINE_KEY,
+  TOKEN_KEY,
+} from '../../dev/preview/storageKeys';
 import type { TestFile } from '../../dev/testing/files';
 import { openLink } from '../../dev/testing/link';
 import { serverUrl, type Person } from '../../dev/testing/people';
@@ -42,7 +47,6 @@ export async function openPhone(
     ],
     storageState: { cookies: [], origins: [{ origin: previewUrl(), localStorage }] },
   });
-  await context.addInitScript(obeyAirplaneMode);
 
   const page = await context.newPage();
   const faults = watchForFaults(page);
@@ -52,11 +56,11 @@ export async function openPhone(
     faults,
     async goOffline() {
       link.cut();
-      await page.evaluate(setAirplaneMode, true);
+      await tellNetwork(page, 'offline');
     },
     async goOnline() {
       link.restore();
-      await page.evaluate(setAirplaneMode, false);
+      await tellNetwork(page, 'online');
     },
     /** Works offline too, as an installed app does. */
     restart: () => page.goto('/'),
@@ -67,14 +71,14 @@ export async function openPhone(
       const [picker] = await Promise.all([page.waitForEvent('filechooser'), button.tap()]);
       await picker.setFiles(file);
     },
-    shareIntoApp: (file: TestFile) => page.evaluate(dropFile, encoded(file)),
-    /** The share arrives before the app has started. */
+    shareIntoApp: (file: TestFile) => dropFile(page, file),
+    /** The app cannot start without Skia's engine, so that is held back until the share is in. */
     async shareIntoClosedApp(file: TestFile) {
       const engine = new Promise<Route>((resolve) =>
         page.route('**/canvaskit.wasm', resolve, { times: 1 }),
       );
       await page.goto('/');
-      await page.evaluate(dropFile, encoded(file));
+      await dropFile(page, file);
       await (await engine).continue();
     },
     async erase() {
@@ -106,30 +110,23 @@ function watchForFaults(page: Page) {
   return faults;
 }
 
-const encoded = ({ name, bytes }: TestFile) => ({
-  name,
-  base64: Buffer.from(bytes).toString('base64'),
-});
-
-// The functions below run inside the page.
-
-function obeyAirplaneMode() {
-  Object.defineProperty(navigator, 'onLine', {
-    get() {
-      return sessionStorage.airplaneMode !== 'true';
+function tellNetwork(page: Page, state: 'online' | 'offline') {
+  return page.evaluate(
+    ({ key, state }) => {
+      localStorage.setItem(key, String(state === 'offline'));
+      window.dispatchEvent(new Event(state));
     },
-  });
+    { key: STARTS_OFFLINE_KEY, state },
+  );
 }
 
-function setAirplaneMode(isOn: boolean) {
-  sessionStorage.airplaneMode = isOn;
-  const { connection } = navigator as Navigator & { connection: EventTarget };
-  connection.dispatchEvent(new Event('change'));
-}
-
-function dropFile({ name, base64 }: ReturnType<typeof encoded>) {
-  const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
-  const dataTransfer = new DataTransfer();
-  dataTransfer.items.add(new File([bytes], name));
-  window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+function dropFile(page: Page, { name, bytes }: TestFile) {
+  return page.evaluate(
+    (file) => {
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([file.bytes], file.name));
+      window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+    },
+    { name, bytes: new Uint8Array(bytes) },
+  );
 }
