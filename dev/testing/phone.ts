@@ -31,6 +31,9 @@ export const leaveApp = () => act(async () => tellAppState('background'));
 export const returnToApp = () => act(async () => tellAppState('active'));
 export const followLink = (url: string) => act(async () => tellLink(url));
 
+/** The phone's notifications: what is showing, the permission, and taps. */
+export const fakePush = () => phone.push;
+
 /** Leaves a file where a picker or the camera would, and returns its URI. */
 export const temporaryFile = (file: TestFile) => phone.temporaryFile(file);
 

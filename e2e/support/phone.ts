@@ -71,6 +71,11 @@ export async function openPhone(
       const [picker] = await Promise.all([page.waitForEvent('filechooser'), button.tap()]);
       await picker.setFiles(file);
     },
+    /** The notifications that are showing. A restart empties them. */
+    pushes: () => page.evaluate(() => window.fakePush.tray),
+    /** Notices posted before this are not pushed. */
+    registeredForPush: () => page.waitForFunction(() => window.fakePush?.token),
+    tapPush: (noticeId: string) => page.evaluate((id) => window.fakePush.tap(id), noticeId),
     shareIntoApp: (file: TestFile) => dropFile(page, file),
     /** The app cannot start without Skia's engine, so that is held back until the share is in. */
     async shareIntoClosedApp(file: TestFile) {

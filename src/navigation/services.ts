@@ -11,11 +11,14 @@ import { useClockTicks } from '../shared/hooks/useExpiry';
 import { useLiveInvitations } from '../shared/hooks/useInvitations';
 import { useLiveNotices } from '../shared/hooks/useLiveNotices';
 import { useOfflineReading } from '../shared/hooks/useOfflineReading';
+import { usePushDelivery, usePushTaps } from '../shared/hooks/usePushes';
+import { usePushOffer } from '../shared/hooks/usePushPermission';
 import { useSocket } from '../shared/hooks/useSocket';
 
 /** Signed in or not. Unlike the others, it cannot navigate. */
 export function AppServices() {
   useConnectionWatch();
+  usePushDelivery();
   useKeepJoinLinks();
   return null;
 }
@@ -35,6 +38,8 @@ export function MemberServices() {
   useLiveDepartment();
   useLiveNotices();
   useOfflineReading();
+  usePushOffer();
+  usePushTaps();
   useInvitationOffers();
   return null;
 }

@@ -1,6 +1,11 @@
 import type { FileStore } from '../../../src/shared/device/files';
-import type { NamedFile, Sharing, WatchShares } from '../../../src/shared/device/sharing';
-import { createShareInbox } from '../../standIns/shareInbox';
+import type {
+  IncomingShare,
+  NamedFile,
+  Sharing,
+  WatchShares,
+} from '../../../src/shared/device/sharing';
+import { createInbox } from '../../standIns/inbox';
 
 /** A browser has no share sheet: text goes to the clipboard, and a file to Downloads. */
 export function createSharing(files: FileStore): Sharing {
@@ -23,7 +28,7 @@ export function createSharing(files: FileStore): Sharing {
 
 /** Dropping a file on the page stands for sharing it from another app. */
 export function listenForDrops(): WatchShares {
-  const inbox = createShareInbox();
+  const inbox = createInbox<IncomingShare>();
 
   window.addEventListener('dragover', (event) => event.preventDefault());
   window.addEventListener('drop', (event) => {

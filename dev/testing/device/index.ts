@@ -4,7 +4,9 @@ import { join } from 'node:path';
 import { Database } from 'node-sqlite3-wasm';
 import WebSocket from 'ws';
 import type { Device } from '../../../src/shared/device';
-import { createShareInbox } from '../../standIns/shareInbox';
+import type { IncomingShare } from '../../../src/shared/device/sharing';
+import { createFakePush } from '../../standIns/fakePush';
+import { createInbox } from '../../standIns/inbox';
 import { createStorage } from './files';
 import { blankPdfOf, PdfView } from './media';
 import { createTransfers } from './transfers';
@@ -14,7 +16,8 @@ export function createTestPhone(apiUrl: string) {
   const folder = mkdtempSync(join(tmpdir(), 'pinweek-phone-'));
   const { files, temporaryFile } = createStorage(folder);
   const sqlite = new Database();
-  const shares = createShareInbox();
+  const shares = createInbox<IncomingShare>();
+  const push = createFakePush();
   let savedToken: string | null = null;
 
   const device: Device = {
@@ -40,6 +43,7 @@ export function createTestPhone(apiUrl: string) {
       shareFile: jest.fn(async () => {}),
       saveFile: jest.fn(async () => (process.env.EXPO_OS === 'android' ? 'saved' : 'unknown')),
     },
+    push: push.gateway,
     PdfView,
     compressVideo: jest.fn(async (uri) => uri),
     watchShares: shares.watch,
@@ -55,5 +59,5 @@ export function createTestPhone(apiUrl: string) {
     rmSync(folder, { recursive: true, force: true });
   }
 
-  return { device, temporaryFile, deliverShare: shares.deliver, erase };
+  return { device, push, temporaryFile, deliverShare: shares.deliver, erase };
 }

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { Database } from './database';
 import type { FileStore, Transfers } from './files';
 import type { CompressVideo, PdfViewProps, Printer } from './media';
+import type { PushGateway } from './push';
 import type { Sharing, WatchShares } from './sharing';
 
 export interface TokenStore {
@@ -21,6 +22,7 @@ export interface Device {
   database: Database;
   printer: Printer;
   sharing: Sharing;
+  push: PushGateway;
   PdfView: ComponentType<PdfViewProps>;
   compressVideo: CompressVideo;
   watchShares: WatchShares;

@@ -4,6 +4,7 @@ export { department } from './department';
 export { files } from './files';
 export { notice } from './notice';
 export { pendingSync } from './pendingSync';
+export { push } from './push';
 export { queue } from './queue';
 export { search } from './search';
 export { settings } from './settings';
