@@ -6,7 +6,10 @@ import { isTaskDefined } from 'expo-task-manager';
 import { AppRegistry } from 'react-native';
 import { device, installDevice } from './src/shared/device';
 
-jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+}));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 
 const mockLoaded = [];

@@ -6,6 +6,7 @@ import { queryClient } from '../api/queryClient';
 import { device } from '../device';
 import { t } from '../i18n';
 import { reportPushFault } from '../push';
+import { getsPushes } from '../push/recipient';
 import { readPushRecord, savePushRecord } from '../push/record';
 import { useOnForeground } from './useOnForeground';
 import { useMember } from './useUser';
@@ -53,11 +54,12 @@ async function offerNotifications(department: string): Promise<void> {
   if (wantsThem) await askSystem();
 }
 
-/** Asks a new member for permission, with the reason first, once on each phone. */
+/** Asks a new student for permission, with the reason first, once on each phone. */
 export function usePushOffer(): void {
-  const { departmentName, pushEnabled } = useMember();
+  const member = useMember();
+  const isNeeded = getsPushes(member);
 
   useEffect(() => {
-    if (pushEnabled) offerNotifications(departmentName).catch(reportPushFault);
-  }, [departmentName, pushEnabled]);
+    if (isNeeded) offerNotifications(member.departmentName).catch(reportPushFault);
+  }, [isNeeded, member.departmentName]);
 }

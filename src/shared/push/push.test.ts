@@ -95,6 +95,14 @@ describe('while the app is closed', () => {
   });
 });
 
+test("a staff member's phone is not registered", async () => {
+  await signInPhoneAs((await physics()).staff);
+
+  await catchUpOnPushes();
+
+  expect(fakePush().token).toBeNull();
+});
+
 test('two catch-ups at once show a notice once', async () => {
   const { staff } = await registeredStudent();
   await staff.post();
