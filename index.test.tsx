@@ -6,6 +6,7 @@ import { isTaskDefined } from 'expo-task-manager';
 import { AppRegistry } from 'react-native';
 import { device, installDevice } from './src/shared/device';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
