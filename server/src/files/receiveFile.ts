@@ -8,6 +8,8 @@ import { Refusal, refuse } from '../http/refusal';
 /** Room for the name and the form's own headers. */
 const FORM_BYTES = 16 * 1024;
 const MAX_BODY_BYTES = MAX_ATTACHMENT_BYTES.video + FORM_BYTES;
+/** Lets the network run on while the disk writes. */
+const WRITE_BUFFER_BYTES = 256 * 1024;
 
 const noWholeFile = () =>
   refuse('invalid_input', 'Send one whole file, as the "file" part of a multipart form.');
@@ -27,7 +29,12 @@ async function* limitedBody(req: IncomingMessage): AsyncGenerator<Buffer> {
 
 async function readForm(req: IncomingMessage, path: string) {
   const limits = { files: 1, fields: 10, fieldSize: FORM_BYTES };
-  const parser = busboy({ headers: req.headers, defParamCharset: 'utf8', limits });
+  const parser = busboy({
+    headers: req.headers,
+    defParamCharset: 'utf8',
+    fileHwm: WRITE_BUFFER_BYTES,
+    limits,
+  });
   const form = { name: '', filename: '', hasFile: false };
   const giveUp = (error: Error) => parser.destroy(error);
   let saving = Promise.resolve();
