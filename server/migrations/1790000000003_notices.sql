@@ -65,7 +65,7 @@ CREATE TRIGGER discard_file AFTER UPDATE OF file_key OR DELETE ON notices
 CREATE FUNCTION is_in_audience(notice notices, reader_department uuid, reader_space text)
 RETURNS boolean LANGUAGE sql IMMUTABLE AS $$
   SELECT notice.department_id = reader_department
-    AND (reader_space IS NULL OR reader_space = ANY (notice.spaces))
+    AND coalesce(reader_space = ANY (notice.spaces), true)
 $$;
 
 CREATE FUNCTION is_live(notice notices) RETURNS boolean LANGUAGE sql STABLE AS $$

@@ -19,13 +19,18 @@ import { addPushRoutes } from './push/routes';
 import { addReactionRoutes } from './reactions/routes';
 import { addSummaryRoutes } from './summary/routes';
 
+/** Replies are personal: no proxy may keep one, nor may a phone's HTTP cache after sign-out. */
+const noStore: RequestHandler = (_req, res, next) => {
+  res.setHeader('Cache-Control', 'no-store');
+  next();
+};
+
 export function createApp(context: Context, middleware: RequestHandler[]): Express {
   const { db, log, settings } = context;
   const app = express();
   app.set('trust proxy', settings.trustProxy);
-  // Replies are personal and change by the second, so hashing each one would buy nothing.
   app.set('etag', false);
-  app.use(requestLog(log), helmet(), ...middleware, express.json({ limit: '100kb' }));
+  app.use(requestLog(log), helmet(), noStore, ...middleware, express.json({ limit: '100kb' }));
 
   app.get('/health', async (_req, res) => {
     await db.run('SELECT 1').catch((cause) => {

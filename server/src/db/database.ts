@@ -19,6 +19,9 @@ export interface Database extends Db {
   close(): Promise<void>;
 }
 
+/** Frees a connection whose database vanished without closing it. */
+const QUERY_TIMEOUT_MS = 60_000;
+
 const { TIMESTAMPTZ } = pg.types.builtins;
 const parseTime = pg.types.getTypeParser(TIMESTAMPTZ);
 const timesAsIsoText = new pg.TypeOverrides();
@@ -59,7 +62,7 @@ export function queriesOn(connection: pg.Pool | pg.ClientBase): Db {
 }
 
 export function openDatabase(databaseUrl: string, log: Logger): Database {
-  const pool = new pg.Pool(connectionOptions(databaseUrl));
+  const pool = new pg.Pool({ ...connectionOptions(databaseUrl), query_timeout: QUERY_TIMEOUT_MS });
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
   // A connection lost in use fails its query. Without a listener it would end the process too.
   pool.on('connect', (client) => client.on('error', () => {}));

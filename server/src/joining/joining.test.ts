@@ -53,6 +53,15 @@ describe('codes', () => {
     expect(await codeFor('pg')).toBe(pgCode);
   });
 
+  test('a colleague who is showing the old one hears of the new', async () => {
+    const { staff, path, addColleague } = await newDepartment();
+    const phone = await (await addColleague()).listen();
+
+    await staff.post(`${path}/codes/ug/regenerate`);
+
+    expect(await phone.allHeard()).toEqual([{ type: 'department.changed' }]);
+  });
+
   test('parallel regenerations leave one active code a space', async () => {
     const { staff, path } = await newDepartment();
 

@@ -22,20 +22,23 @@ export async function readBoardJson(
     throw refuse('forbidden', 'You can only read the board of your own space.');
   }
 
-  const patterns = searchPatterns(query.q);
+  const patterns = query.q ? searchPatterns(query.q) : null;
+  const cursor = readCursor(query.cursor) ?? NO_NOTICE;
+  // With the filters in coalesce() and the limit a parameter, PostgreSQL plans to walk the index
+  // and stop at a page. Otherwise it expects few matches, and reads and sorts the whole board.
   const found = await db.rows<{ id: string; json: string }>(
     `SELECT notice.id, row_to_json(notice)::text AS json
      FROM (
        SELECT ${NOTICE_COLUMNS}
        FROM notices n
        WHERE can_see(n, $2, $3)
-         AND n.search_text LIKE ALL ($4)
+         AND coalesce(n.search_text LIKE ALL ($4), true)
          AND (n.created_at, n.id)
            < (coalesce((SELECT created_at FROM notices WHERE id = $5), 'infinity'), $5)
        ORDER BY n.created_at DESC, n.id DESC
-       LIMIT ${PAGE_QUERY_LIMIT}
+       LIMIT $6
      ) notice`,
-    [reader.id, reader.departmentId, space, patterns, readCursor(query.cursor) ?? NO_NOTICE],
+    [reader.id, reader.departmentId, space, patterns, cursor, PAGE_QUERY_LIMIT],
   );
 
   const { rows, nextCursor } = toPage(found);

@@ -11,7 +11,7 @@ interface FeedOptions {
   databaseUrl: string;
   log: Logger;
   onChange(db: Db, change: Change): Promise<void>;
-  /** Changes may be missed from now until the feed has reconnected. */
+  /** Called at both ends of a time in which changes may have been missed. */
   onGap(): void;
 }
 
@@ -44,6 +44,7 @@ export async function openChangeFeed({ databaseUrl, log, onChange, onGap }: Feed
     try {
       await client.connect();
       await client.query(`LISTEN ${CHANGES_CHANNEL}`);
+      onGap();
       if (!isClosed) listening = client;
     } finally {
       if (listening !== client) void client.end();
