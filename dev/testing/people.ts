@@ -5,6 +5,7 @@ import type {
   Comment,
   CommentPage,
   Emoji,
+  Invitation,
   NewNotice,
   Notice,
   NoticeChanges,
@@ -76,6 +77,7 @@ function actingAs({ token, user }: SignIn) {
 
     joinCode,
     regenerateCode: (space: Space) => call('POST', `${department}/codes/${space}/regenerate`),
+    invite: (email: string) => call<Invitation>('POST', `${department}/invitations`, { email }),
 
     upload,
     post,
@@ -141,8 +143,7 @@ export async function studentOf(staff: Person, space: Space, displayName?: strin
 
 export async function colleagueOf(owner: Person, displayName = 'Dr Erik Lind') {
   const colleague = await newcomer('staff', displayName);
-  const invitations = `/departments/${owner.user.departmentId}/invitations`;
-  const { id } = await owner.call<WithId>('POST', invitations, { email: colleague.user.email });
+  const { id } = await owner.invite(colleague.user.email);
   await colleague.call('POST', `/invitations/${id}/accept`, {});
   return refreshed(colleague);
 }

@@ -6,6 +6,7 @@ import { link, phone } from './jest/lifecycle';
 import { tellAppState, tellLink, tellNetwork } from './jest/system';
 import type { Person } from './people';
 
+export { setCameraAccess } from './jest/camera';
 export { quitApp } from './jest/lifecycle';
 
 export async function signInPhoneAs({ token, user }: Person) {

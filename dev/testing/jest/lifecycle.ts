@@ -10,6 +10,7 @@ import { installDevice } from '../../../src/shared/device';
 import { createTestPhone } from '../device';
 import { openLink, type Link } from '../link';
 import { serverUrl } from '../people';
+import { setCameraAccess } from './camera';
 import { resetStores } from './stores';
 import { resetSystem } from './system';
 
@@ -43,6 +44,7 @@ export async function quitApp() {
 
 beforeEach(async () => {
   resetSystem();
+  setCameraAccess('allowed');
   link = await openLink(serverUrl());
   phone = createTestPhone(link.url);
   installDevice(phone.device);

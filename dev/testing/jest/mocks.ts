@@ -31,5 +31,6 @@ jest.mock('expo-clipboard', () => {
 
 jest.mock('@react-native-community/netinfo', () => jest.requireActual('./system').netInfo);
 jest.mock('expo-audio', () => jest.requireActual('./players').audio);
+jest.mock('expo-camera', () => jest.requireActual('./camera').camera);
 jest.mock('expo-video', () => jest.requireActual('./players').video);
 jest.mock('zustand', () => jest.requireActual('./stores').trackedZustand);

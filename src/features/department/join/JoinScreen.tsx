@@ -1,4 +1,4 @@
-import { joinRequestSchema } from '@pinweek/contract';
+import { joinRequestSchema, readJoinCode } from '@pinweek/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { getStringAsync } from 'expo-clipboard';
@@ -41,6 +41,11 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>) {
     if (typedJoin.isError) typedJoin.reset();
   }
 
+  async function paste() {
+    const copied = await getStringAsync();
+    enter(readJoinCode(copied) ?? copied);
+  }
+
   function send() {
     if (!typedJoin.isPending) form.submit((valid) => typedJoin.mutate(valid.code));
   }
@@ -72,7 +77,7 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>) {
           action={
             <TextLink
               label={t('department.join.paste')}
-              onPress={() => getStringAsync().then(enter, showErrorToast)}
+              onPress={() => paste().catch(showErrorToast)}
             />
           }
         />
