@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
+import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { Card } from '../../../shared/components/Card';
 import { SpacePill } from '../../../shared/components/Pill';
 import { Text } from '../../../shared/components/Text';
@@ -61,7 +62,7 @@ export function CodeCard({ spaceCode }: { spaceCode: SpaceCode }) {
           </Text>
         </View>
       </Touchable>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           label={t('department.codes.share')}
           aria-label={t('department.codes.shareSpace', names)}
@@ -69,7 +70,6 @@ export function CodeCard({ spaceCode }: { spaceCode: SpaceCode }) {
           variant="outline"
           compact
           onPress={() => shareCode(departmentName, spaceCode).catch(showErrorToast)}
-          style={styles.button}
         />
         <Button
           label={t('department.codes.regenerate')}
@@ -79,14 +79,12 @@ export function CodeCard({ spaceCode }: { spaceCode: SpaceCode }) {
           compact
           busy={regeneration.isPending}
           onPress={regenerate}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
 
-// Both rows wrap, for narrow phones and large text.
 const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
@@ -97,6 +95,4 @@ const styles = StyleSheet.create({
   },
   words: { maxWidth: '100%', alignItems: 'flex-start', gap: spacing.tight },
   code: { fontSize: 15, letterSpacing: 1.5 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  button: { flexGrow: 1, minWidth: '42%' },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../shared/components/Button';
+import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { Card } from '../../../shared/components/Card';
 import { ErrorState } from '../../../shared/components/ErrorState';
 import { Gradient } from '../../../shared/components/Gradient';
@@ -21,6 +22,8 @@ import { JoinQr } from './JoinQr';
 import { styles } from './qrCode.styles';
 
 const LARGEST_QR = 480;
+/** Scanners need four white squares around a code that is 25 across. */
+const MARGIN_SHARE = 4 / 25;
 
 /** One space's code, as large as the screen allows, to hold up or put on a projector. */
 export function QrCodeScreen({ route }: ScreenProps<'QrCode'>) {
@@ -70,12 +73,12 @@ function LargeCode({ spaceCode }: { spaceCode: SpaceCode }) {
         <Text color={colors.muted} centered style={styles.words}>
           {t('department.codes.scanToJoin')}
         </Text>
-        <JoinQr spaceCode={spaceCode} size={size} margin={size / 7} />
+        <JoinQr spaceCode={spaceCode} size={size} margin={size * MARGIN_SHARE} />
         <Text variant="title" centered selectable style={[styles.words, styles.code]}>
           {formatCode(spaceCode.code)}
         </Text>
       </View>
-      <View style={styles.buttons}>
+      <ButtonRow>
         {actions.map(({ name, run }) => (
           <Button
             key={name}
@@ -84,10 +87,9 @@ function LargeCode({ spaceCode }: { spaceCode: SpaceCode }) {
             variant="outline"
             compact
             onPress={() => run().catch(showErrorToast)}
-            style={styles.button}
           />
         ))}
-      </View>
+      </ButtonRow>
     </>
   );
 }

@@ -14,6 +14,4 @@ export const styles = StyleSheet.create({
   },
   words: { alignSelf: 'stretch', paddingHorizontal: spacing.page },
   code: { letterSpacing: 3 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -1,11 +1,12 @@
 import type { Invitation } from '@pinweek/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../shared/components/Button';
+import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { Card } from '../../../shared/components/Card';
 import { Row } from '../../../shared/components/Row';
 import { useReceivedInvitations } from '../../../shared/hooks/useInvitations';
-import { colors, spacing } from '../../../shared/theme';
+import { colors } from '../../../shared/theme';
 import { useInvitationAnswers } from './useInvitationAnswers';
 
 /** A card for each invitation that waits for the user's answer. */
@@ -28,7 +29,7 @@ function InvitationCard({ invitation }: { invitation: Invitation }) {
         label={t('department.invitation.title', { department: invitation.departmentName })}
         hint={t('department.invitation.from', { owner: invitation.ownerName })}
       />
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           label={t('department.invitation.decline')}
           variant="outline"
@@ -36,7 +37,6 @@ function InvitationCard({ invitation }: { invitation: Invitation }) {
           busy={isDeclining}
           disabled={isAccepting}
           onPress={() => decline(invitation)}
-          style={styles.button}
         />
         <Button
           label={t('department.invitation.accept')}
@@ -44,15 +44,12 @@ function InvitationCard({ invitation }: { invitation: Invitation }) {
           busy={isAccepting}
           disabled={isDeclining}
           onPress={() => accept(invitation)}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1, borderColor: colors.action },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  button: { flexGrow: 1, minWidth: '42%' },
 });

@@ -68,6 +68,14 @@ test("the share extension's link does not replace a waiting one", async () => {
   await see('Join Physics?');
 });
 
+test('a link that was cut short says what is wrong with it', async () => {
+  await openAppAs(await newcomer('student'));
+
+  await followLink(link.slice(0, -3));
+
+  await see(/A code has 10 letters and digits/);
+});
+
 test('the camera stays off for somebody who came by a link', async () => {
   await openAppAs(await newcomer('student'));
 

@@ -1,5 +1,5 @@
 /** `pinweek://join/…` links. One waits on disk, because signing in means leaving the app for the mail. */
-import { readJoinCode } from '@pinweek/contract';
+import { joinLink } from '@pinweek/contract';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
@@ -10,16 +10,16 @@ import { explainingFailure, useJoinWithCode } from './useJoinWithCode';
 
 const FOLLOWING_LINK = ['followingJoinLink'];
 
-const useLinkStore = createSavedStore<{ code: string | null }>({
+const useLinkStore = createSavedStore<{ url: string | null }>({
   name: 'joinLink',
   version: 1,
-  empty: { code: null },
+  empty: { url: null },
 });
 
 /** The app is opened by other links too, such as the iOS share extension's. */
 function keepJoinLink(url: string | null): void {
-  const code = url && readJoinCode(url);
-  if (code) useLinkStore.save(() => ({ code })).catch(showErrorToast);
+  const isJoinLink = url?.toLowerCase().startsWith(joinLink(''));
+  if (isJoinLink) useLinkStore.save(() => ({ url })).catch(showErrorToast);
 }
 
 /** Keeps the link that started the app, and each later one, whether or not anybody is signed in. */
@@ -34,25 +34,25 @@ export function useKeepJoinLinks(): void {
 /** Offers to join with the kept link, once, as soon as the user has a name. */
 export function useFollowJoinLink(): void {
   const isReady = hasProfile(useUser());
-  const keptCode = useLinkStore((link) => link.code);
+  const keptUrl = useLinkStore((link) => link.url);
   const joinWithCode = useJoinWithCode();
 
   const { mutate: follow } = useMutation({
     mutationKey: FOLLOWING_LINK,
-    mutationFn: async (code: string) => {
-      await useLinkStore.save(() => ({ code: null }));
-      await explainingFailure(() => joinWithCode(code));
+    mutationFn: async (url: string) => {
+      await useLinkStore.save(() => ({ url: null }));
+      await explainingFailure(() => joinWithCode(url));
     },
     onError: showErrorToast,
   });
 
   useEffect(() => {
-    if (keptCode && isReady) follow(keptCode);
-  }, [keptCode, isReady, follow]);
+    if (keptUrl && isReady) follow(keptUrl);
+  }, [keptUrl, isReady, follow]);
 }
 
 export function useHasJoinLink(): boolean {
-  const isKept = useLinkStore((link) => link.code !== null);
+  const isKept = useLinkStore((link) => link.url !== null);
   const isBeingFollowed = useIsMutating({ mutationKey: FOLLOWING_LINK }) > 0;
   return isKept || isBeingFollowed;
 }

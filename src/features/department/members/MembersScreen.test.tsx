@@ -56,6 +56,16 @@ describe('the list', () => {
     await waitFor(() => expect(list.props.data).toHaveLength(PAGE_SIZE + 1));
   });
 
+  test('stays on screen offline', async () => {
+    await openMembersAs(owner);
+    await see('Mira Patel');
+
+    await goOffline();
+
+    await see("You're offline. Changes need a connection.");
+    await see('Mira Patel');
+  });
+
   test("of an empty space leads to that space's QR code", async () => {
     await openMembersAs(owner, 'Alumni');
 
@@ -102,15 +112,25 @@ describe("a member's menu", () => {
     expect(await mira.me()).toMatchObject({ departmentId: null });
   });
 
-  test('says why a move failed, and keeps the row', async () => {
+  test('undoes a move', async () => {
     await openMembersAs(owner);
-    await see('Mira Patel');
-    await goOffline();
-
     await chooseFor('Mira Patel', 'Move to Alumni');
 
-    await see("You're offline. Check your connection and try again.");
+    await tap('Undo');
+
+    await see('Mira Patel is now in Undergraduates');
     await see('Mira Patel');
+  });
+
+  test('says so when the student has left meanwhile', async () => {
+    await openMembersAs(owner);
+    await tap('Actions for Mira Patel');
+    await mira.call('POST', '/leave');
+
+    await tap('Move to Alumni', 'menuitem');
+
+    await see('This person is not in the department.');
+    await see('Nobody has joined yet');
   });
 
   test("passes ownership to a colleague, along with the owner's controls", async () => {

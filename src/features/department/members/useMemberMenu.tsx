@@ -23,9 +23,13 @@ export function useMemberMenu() {
   const removal = useRemoveMember();
   const transfer = useTransferOwnership();
 
-  async function move({ id, displayName: name }: Member, space: Space) {
-    await moving.mutateAsync({ userId: id, space });
-    showToast(t('department.members.moved', { name, space: t(`common.spaceInFull.${space}`) }));
+  async function move(member: Member, space: Space) {
+    const moved = await moving.mutateAsync({ userId: member.id, space });
+    const names = { name: member.displayName, space: t(`common.spaceInFull.${space}`) };
+    showToast(t('department.members.moved', names), {
+      label: t('common.undo'),
+      onPress: () => member.space && move(moved, member.space).catch(showErrorToast),
+    });
   }
 
   async function makeOwner({ id, displayName: name }: Member) {

@@ -156,7 +156,7 @@ export const department = {
     heading: 'Delete {{department}}?',
     intro: 'This cannot be undone.',
     notices: 'Every notice is erased',
-    noticesHint: 'With its attachment, comments and counts',
+    noticesHint: 'Attachments, comments and unsent posts too',
     members: 'Everyone loses the board',
     membersHint: 'Their accounts stay, and so does yours',
     codes: 'The QR codes stop working',
