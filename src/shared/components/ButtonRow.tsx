@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme';
 
-const NARROWEST_BUTTON = 132;
+const NARROWEST_BUTTON = 136;
 
 /** Buttons of equal width side by side. They stack on a narrow phone, or when text is large. */
 export function ButtonRow({ children }: { children: ReactNode }) {

@@ -1,5 +1,10 @@
 import type { MemberGroup, MemberPage, Space } from '@pinweek/contract';
-import { useInfiniteQuery, useMutation, type InfiniteData } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import { queryClient } from '../api/queryClient';
 import { fetchMembers, moveMember, removeMember } from '../services/members';
 import { useServerEvent } from './useServerEvent';
@@ -20,7 +25,7 @@ export function useMemberList(group: MemberGroup, search: string) {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.members),
-    placeholderData: (last, lastQuery) => (lastQuery?.queryKey[1] === group ? last : undefined),
+    placeholderData: keepPreviousData,
     staleTime: 0,
   });
   const members = query.data ?? [];

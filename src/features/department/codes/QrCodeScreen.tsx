@@ -67,7 +67,7 @@ function LargeCode({ spaceCode }: { spaceCode: SpaceCode }) {
   return (
     <>
       <View style={styles.card}>
-        <Text role="heading" variant="title" centered style={styles.words}>
+        <Text role="heading" variant="title" centered numberOfLines={3} style={styles.words}>
           {departmentName}
         </Text>
         <Text color={colors.muted} centered style={styles.words}>

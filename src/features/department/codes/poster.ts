@@ -19,12 +19,14 @@ const css = (accent: string) => `
   body { font-family: system-ui, sans-serif; color: ${colors.text}; text-align: center; }
   main { height: 136vw; padding: 10vw 8vw 4vw; overflow: hidden; display: flex;
          flex-direction: column; align-items: center; justify-content: space-between; }
-  .headline { font-size: 3.6vw; color: ${colors.muted}; }
+  .headline { margin-top: 1.5vw; font-size: 3.6vw; color: ${colors.muted}; }
   h1 { font-size: 8vw; line-height: 1.15; overflow-wrap: anywhere; }
   h1.long { font-size: 4.6vw; }
-  h2 { padding: 1vw 4vw; border: 0.4vw solid; border-radius: 9vw; font-size: 4vw; color: ${accent}; }
-  svg { flex: none; width: 62vw; height: 62vw; }
-  ol { display: flex; gap: 4vw; list-style-position: inside; font-size: 2.5vw; font-weight: 600; }
+  h2 { margin-top: 3vw; padding: 1vw 4vw; border: 0.4vw solid; border-radius: 9vw;
+       font-size: 4vw; color: ${accent}; }
+  svg { flex: 0 1 72vw; min-height: 0; width: 72vw; }
+  ol { display: flex; gap: 4vw; margin-bottom: 3vw; list-style-position: inside;
+       font-size: 2.3vw; font-weight: 600; white-space: nowrap; }
   li::marker { color: ${accent}; }
   footer { width: 100%; padding-top: 3vw; border-top: 0.2vw solid ${colors.line};
            font-size: 2.4vw; color: ${colors.muted}; }
@@ -33,6 +35,7 @@ const css = (accent: string) => `
 
 /** One A4 page that invites people into a space. */
 export async function posterHtml(department: string, { space, code }: SpaceCode): Promise<string> {
+  const nameClass = department.length > LONG_NAME ? 'long' : '';
   const qrCode = await drawQrCode(joinLink(code), { type: 'svg', margin: QUIET_ZONE });
 
   return `<!DOCTYPE html>
@@ -45,7 +48,7 @@ export async function posterHtml(department: string, { space, code }: SpaceCode)
       <body>
         <main>
           <header>
-            <h1 dir="auto" class="${department.length > LONG_NAME ? 'long' : ''}">${escapeHtml(department)}</h1>
+            <h1 dir="auto" class="${nameClass}">${escapeHtml(department)}</h1>
             <p class="headline">${t('department.poster.headline')}</p>
           </header>
           <h2>${t(`common.spaceInFull.${space}`)}</h2>

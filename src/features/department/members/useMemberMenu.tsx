@@ -13,7 +13,7 @@ import { t } from '../../../shared/i18n';
 import { spaceTones } from '../../../shared/theme';
 import { confirm } from '../../../store/dialog';
 import { openMenu, type MenuItem } from '../../../store/menu';
-import { showToast } from '../../../store/toast';
+import { showErrorToast, showToast } from '../../../store/toast';
 import { contactItems } from './contactItems';
 
 /** Returns how to open a member's menu: ways to reach them, then what the user may do to them. */
