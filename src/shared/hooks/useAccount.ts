@@ -8,6 +8,7 @@ import { fetchMe, requestCode, revokeToken, updateMe, verifyCode } from '../serv
 import { beginSession, endSession, updateSessionUser } from '../session';
 import type { User } from '@pinweek/contract';
 import { queryClient } from '../api/queryClient';
+import { refreshQueries } from '../api/refreshQueries';
 import { useServerEvent } from './useServerEvent';
 
 const ME = ['me'];
@@ -50,7 +51,7 @@ function endRefusedSession(token: string): void {
 
 /** Keeps the signed-in user in step with the server, and ends a sign-in that it no longer accepts. */
 export function useAccountSync(): void {
-  const { refetch } = useQuery({
+  useQuery({
     queryKey: ME,
     queryFn: async ({ signal }) => {
       const user = await fetchMe();
@@ -59,6 +60,6 @@ export function useAccountSync(): void {
     },
   });
 
-  useServerEvent('account.changed', () => refetch());
+  useServerEvent('account.changed', () => refreshQueries(ME));
   useEffect(() => tokenRefused.listen(endRefusedSession), []);
 }

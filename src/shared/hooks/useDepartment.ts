@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchDepartment } from '../services/departments';
 import { queryClient } from '../api/queryClient';
+import { refreshQueries } from '../api/refreshQueries';
 import { useOnActionSettled } from './useQueue';
 import { useServerEvent } from './useServerEvent';
 import { useMember } from './useUser';
@@ -21,7 +22,5 @@ export function useLiveDepartment(): void {
     if (outcome.kind !== 'department') return;
     queryClient.setQueryData([DEPARTMENT, outcome.department.id], outcome.department);
   });
-  useServerEvent('department.changed', () =>
-    queryClient.invalidateQueries({ queryKey: [DEPARTMENT] }),
-  );
+  useServerEvent('department.changed', () => refreshQueries([DEPARTMENT]));
 }

@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { queryClient } from '../api/queryClient';
+import { refreshQueries } from '../api/refreshQueries';
 import {
   acceptInvitation,
   deleteInvitation,
@@ -13,7 +13,7 @@ import { useMember } from './useUser';
 
 const INVITATIONS = 'invitations';
 
-const refreshInvitations = () => queryClient.invalidateQueries({ queryKey: [INVITATIONS] });
+const refreshInvitations = () => refreshQueries([INVITATIONS]);
 
 export function useLiveInvitations(): void {
   useServerEvent('account.changed', refreshInvitations);

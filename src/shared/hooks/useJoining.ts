@@ -1,6 +1,7 @@
 import type { Space, SpaceCode } from '@pinweek/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { queryClient } from '../api/queryClient';
+import { refreshQueries } from '../api/refreshQueries';
 import {
   fetchJoinCodes,
   joinDepartment,
@@ -15,14 +16,15 @@ const codesKey = (departmentId: string) => ['joinCodes', departmentId];
 
 export function useJoinCodes() {
   const { departmentId } = useMember();
-  const codes = useQuery({
-    queryKey: codesKey(departmentId),
+  const queryKey = codesKey(departmentId);
+  useServerEvent('department.changed', () => refreshQueries(queryKey));
+
+  return useQuery({
+    queryKey,
     queryFn: () => fetchJoinCodes(departmentId),
     // No event tells of a student joining, so the member counts are read again at each visit.
     staleTime: 0,
   });
-  useServerEvent('department.changed', () => codes.refetch());
-  return codes;
 }
 
 export function useRegenerateCode() {
@@ -36,7 +38,7 @@ export function useRegenerateCode() {
         codes?.map((old) => (old.space === fresh.space ? fresh : old)),
       ),
     // The code may have changed even though the reply was lost.
-    onSettled: () => void queryClient.invalidateQueries({ queryKey }),
+    onSettled: () => void refreshQueries(queryKey),
   });
 }
 

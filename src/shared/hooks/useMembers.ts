@@ -6,6 +6,7 @@ import {
   type InfiniteData,
 } from '@tanstack/react-query';
 import { queryClient } from '../api/queryClient';
+import { refreshQueries } from '../api/refreshQueries';
 import { fetchMembers, moveMember, removeMember } from '../services/members';
 import { useServerEvent } from './useServerEvent';
 import { useMember } from './useUser';
@@ -15,9 +16,7 @@ const MEMBERS = 'members';
 /** One space's students, or the staff. While a new search loads, the last one's results stay. */
 export function useMemberList(group: MemberGroup, search: string) {
   const { departmentId } = useMember();
-  useServerEvent('department.changed', () =>
-    queryClient.invalidateQueries({ queryKey: [MEMBERS, 'staff'] }),
-  );
+  useServerEvent('department.changed', () => refreshQueries([MEMBERS, 'staff']));
 
   const query = useInfiniteQuery({
     queryKey: [MEMBERS, group, search],
@@ -55,7 +54,7 @@ function dropFromLists(userId: string): void {
 }
 
 function refreshMembers(): void {
-  void queryClient.invalidateQueries({ queryKey: [MEMBERS] });
+  void refreshQueries([MEMBERS]);
 }
 
 export function useMoveMember() {

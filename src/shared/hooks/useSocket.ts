@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { queryClient } from '../api/queryClient';
+import { refreshQueries } from '../api/refreshQueries';
 import { keepSocketOpen, socketOpened } from '../api/socket';
 import { useOnForeground } from './useOnForeground';
 import { useOnReconnect } from './useOnReconnect';
@@ -8,7 +8,7 @@ import { useOnReconnect } from './useOnReconnect';
 export function useSocket(token: string): void {
   const socket = useRef<ReturnType<typeof keepSocketOpen>>(null);
 
-  useEffect(() => socketOpened.listen(() => queryClient.invalidateQueries()), []);
+  useEffect(() => socketOpened.listen(() => refreshQueries()), []);
 
   useEffect(() => {
     socket.current = keepSocketOpen(token);
