@@ -10,9 +10,11 @@ import { colors, type IconName, type Tone } from '../../shared/theme';
 import { formatAge } from '../../shared/utils/dates';
 import { DiscardOrRetry, QuietDiscard } from './ActionButtons';
 import { NextTry, Note, UploadProgress } from './ActionNotes';
-import { describeAction } from './describeAction';
-import { NARROWEST_WORDS, styles } from './pendingSync.styles';
+import { detailOf, titleOf } from './describeAction';
+import { ICON_SIZE, NARROWEST_WORDS, styles } from './pendingSync.styles';
 import { StatusPill } from './StatusPill';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 const ACTION_ICONS: Record<PendingAction['type'], { icon: IconName; tone: Tone }> = {
   createNotice: { icon: 'post', tone: 'green' },
@@ -32,20 +34,30 @@ export const ActionCard = memo(function ActionCard({ id, now }: { id: string; no
   if (!progress) return null;
 
   const { action, phase, fraction } = progress;
-  const { title, detail } = describeAction(action);
-  const age = formatAge(action.doneAt ?? action.createdAt, now);
+  const title = titleOf(action);
+  const detail = detailOf(action);
+  const age = formatAge(action.doneAt ?? action.createdAt, now).replaceAll(' ', NO_BREAK_SPACE);
   const file = fileOf(action);
   const wasDropped = phase === 'done' && action.lastError !== null;
+  const hasNotes = action.lastError !== null || isHeld;
   const needsDecision = phase === 'failed' || phase === 'retrying';
   const canBeStopped = phase === 'queued' || phase === 'uploading';
 
   return (
     <Card>
       <View style={styles.row}>
-        <TintedIcon {...ACTION_ICONS[action.type]} />
+        <TintedIcon {...ACTION_ICONS[action.type]} size={ICON_SIZE} />
         <View accessible style={[styles.words, { flexBasis: NARROWEST_WORDS * fontScale }]}>
           <Text variant="bodyStrong">{title}</Text>
           <Note>{detail ? `${detail} · ${age}` : age}</Note>
+        </View>
+        <View style={styles.status}>
+          <StatusPill status={wasDropped ? 'dropped' : phase} />
+          {canBeStopped && <QuietDiscard action={action} title={title} />}
+        </View>
+      </View>
+      {hasNotes && (
+        <View accessible style={styles.notes}>
           {action.lastError !== null && (
             <Text variant="detailStrong" color={phase === 'failed' ? colors.danger : colors.muted}>
               {action.lastError}
@@ -54,11 +66,7 @@ export const ActionCard = memo(function ActionCard({ id, now }: { id: string; no
           {phase === 'retrying' && action.nextTryAt !== null && <NextTry at={action.nextTryAt} />}
           {isHeld && <Note>{t('pendingSync.held')}</Note>}
         </View>
-        <View style={styles.status}>
-          <StatusPill status={wasDropped ? 'dropped' : phase} />
-          {canBeStopped && <QuietDiscard action={action} title={title} />}
-        </View>
-      </View>
+      )}
       {phase === 'uploading' && file && <UploadProgress file={file} fraction={fraction} />}
       {needsDecision && <DiscardOrRetry action={action} title={title} />}
     </Card>

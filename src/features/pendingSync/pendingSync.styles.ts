@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../shared/theme';
 
+export const ICON_SIZE = 40;
+
 /** With less room than this for an action's words, as at large text sizes, its status drops below. */
 export const NARROWEST_WORDS = 104;
 
@@ -8,6 +10,7 @@ export const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.gap },
   words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   status: { marginLeft: 'auto' },
+  notes: { gap: 2, marginLeft: ICON_SIZE + spacing.gap, marginTop: -spacing.tight },
   quietButton: {
     minHeight: sizes.touch,
     alignItems: 'center',

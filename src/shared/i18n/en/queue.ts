@@ -4,6 +4,7 @@ export const queue = {
   replaced: 'Replaced by a later change',
   noAnswer: 'The server did not answer',
   gaveUp: "Something couldn't be sent. It is kept in Pending sync.",
+  full: 'Too much is waiting to send. Reconnect, or discard something in Pending sync.',
   leftBehind_one: '{{count}} unsent action for your former department was discarded.',
   leftBehind_other: '{{count}} unsent actions for your former department were discarded.',
   discard: {

@@ -18,20 +18,23 @@ import {
   removeUnneeded,
   saveActions,
   savedActions,
+  withinLimit,
 } from './storage';
 
 /** A copy as it will read back from disk, where a field set to `undefined` does not exist. */
 const asSaved = (request: ActionRequest): ActionRequest => JSON.parse(JSON.stringify(request));
 
+const add = (action: PendingAction) => saveActions(withinLimit(withAdded(savedActions(), action)));
+
 async function addWithOwnFile(action: PendingAction, userId: string): Promise<void> {
   const file = fileOf(action);
-  if (!file) return saveActions(withAdded(savedActions(), action));
+  if (!file) return add(action);
 
   const callersPath = file.path;
   file.path = newOutboxPath(userId, file);
   try {
     await device().files.copy(callersPath, file.path).catch(throwStorageError);
-    await saveActions(withAdded(savedActions(), action));
+    await add(action);
   } finally {
     await removeUnneeded([file.path]);
   }

@@ -179,6 +179,17 @@ test.each([
   expect(states()).toEqual(expected);
 });
 
+test('a queue that would be too long to read back takes no more, and says why', async () => {
+  await staffOnPhone();
+  setNetwork(false);
+  const postLongNotice = () => queued.post({ body: '考'.repeat(5000) });
+
+  const results = await Promise.allSettled(Array.from({ length: 120 }, postLongNotice));
+
+  expect(savedActions().length).toBeGreaterThan(100);
+  expect(results.at(-1).reason.message).toMatch('Too much is waiting to send');
+});
+
 test('an action that has waited a month is still sent', async () => {
   const staff = await staffOnPhone();
   setNetwork(false);

@@ -3,8 +3,13 @@ import { randomUUID } from 'expo-crypto';
 import { shallow } from 'zustand/shallow';
 import { useQueueStore } from '../../../store/queue';
 import { device } from '../../device';
+import { t } from '../../i18n';
+import { ShownError } from '../../utils/errors';
 import { oneAtATime } from '../../utils/oneAtATime';
 import { fileOf, isWaiting, type LocalFile, type PendingAction } from './actions';
+
+/** Android cannot read back a saved value of over 2 MB, and a character can take three bytes. */
+const MAX_SAVED_LENGTH = 600_000;
 
 /** Whatever reads the list in order to change it does both in one turn. */
 export const inTurn = oneAtATime();
@@ -34,6 +39,15 @@ export async function removeUnneeded(paths: string[]): Promise<void> {
   const needed = new Set(neededPaths());
   const unneeded = paths.filter((path) => !needed.has(path));
   await Promise.allSettled(unneeded.map((path) => device().files.remove(path)));
+}
+
+const fits = (actions: PendingAction[]) => JSON.stringify(actions).length <= MAX_SAVED_LENGTH;
+
+/** A list that has grown too long loses what is done. If that is not enough, it is refused. */
+export function withinLimit(actions: PendingAction[]): PendingAction[] {
+  const fitting = [actions, actions.filter(isWaiting)].find(fits);
+  if (!fitting) throw new ShownError(t('queue.full'));
+  return fitting;
 }
 
 export async function saveActions(actions: PendingAction[]): Promise<void> {
