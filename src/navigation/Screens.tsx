@@ -10,6 +10,7 @@ import { JoinScreen } from '../features/department/join/JoinScreen';
 import { MembersScreen } from '../features/department/members/MembersScreen';
 import { NoticeScreen } from '../features/notice/NoticeScreen';
 import { PendingSyncScreen } from '../features/pendingSync/PendingSyncScreen';
+import { ProfileScreen } from '../features/settings/ProfileScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SignInScreen } from '../features/signIn/SignInScreen';
 import { WelcomeScreen } from '../features/signIn/WelcomeScreen';
@@ -50,6 +51,7 @@ function accountScreens() {
   return (
     <>
       <Stack.Screen name="Account" component={SettingsScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
     </>
   );
 }

@@ -21,6 +21,7 @@ export type StackRoutes = {
   QrCode: { space: Space };
   /** Settings for a user with no department, who has no tabs. */
   Account: undefined;
+  Profile: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Notice: { noticeId: string };

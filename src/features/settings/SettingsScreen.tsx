@@ -1,46 +1,34 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../shared/components/Card';
+import { View } from 'react-native';
+import { version } from '../../../package.json';
 import { Header } from '../../shared/components/Header';
-import { LinkRow } from '../../shared/components/Row';
 import { Screen, ScreenBody } from '../../shared/components/Screen';
-import { signOut } from '../../shared/hooks/useAccount';
+import { Text } from '../../shared/components/Text';
 import { isInDepartment, useUser } from '../../shared/hooks/useUser';
+import { colors } from '../../shared/theme';
+import { AccountSection } from './AccountSection';
+import { DepartmentSection } from './DepartmentSection';
+import { PreferencesSection } from './PreferencesSection';
+import { ProfileCard } from './ProfileCard';
+import { styles } from './settings.styles';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const user = useUser();
+  const isMember = isInDepartment(useUser());
 
   return (
     <Screen>
-      <Header title={t('common.tabs.Settings')} exit={isInDepartment(user) ? undefined : 'back'} />
-      <ScreenBody>
-        <Card>
-          {isInDepartment(user) && (
-            <LinkRow
-              icon="qrCode"
-              tone="blue"
-              label={t('department.create.join')}
-              onPress={() => navigation.navigate('Join')}
-            />
-          )}
-          {user.isOwner && (
-            <LinkRow
-              icon="delete"
-              tone="red"
-              label={t('department.delete.title')}
-              onPress={() => navigation.navigate('DeleteDepartment')}
-            />
-          )}
-          <LinkRow
-            icon="signOut"
-            tone="grey"
-            label={t('settings.signOut')}
-            hint={user.email}
-            onPress={signOut}
-          />
-        </Card>
+      <Header title={t('common.tabs.Settings')} exit={isMember ? undefined : 'back'}>
+        <View style={styles.behindCard} />
+      </Header>
+      <ScreenBody style={styles.body}>
+        <ProfileCard />
+        {isMember && <PreferencesSection />}
+        {isMember && <DepartmentSection />}
+        <AccountSection />
+        <Text variant="detail" color={colors.muted} centered>
+          {t('settings.version', { version })}
+        </Text>
       </ScreenBody>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
 import { colors, sizes, spacing, type IconName, type Tone } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -34,11 +34,15 @@ export function Row({ icon, tone, label, hint, children }: RowContent & { childr
   );
 }
 
-export function LinkRow({ onPress, ...content }: RowContent & { onPress(): void }) {
+export function LinkRow({
+  onPress,
+  busy,
+  ...content
+}: RowContent & { onPress(): void; busy?: boolean }) {
   return (
-    <Touchable onPress={() => onPress()}>
+    <Touchable onPress={() => onPress()} disabled={busy} aria-busy={busy}>
       <Row {...content}>
-        <Icon name="forward" size={18} />
+        {busy ? <ActivityIndicator color={colors.muted} /> : <Icon name="forward" size={18} />}
       </Row>
     </Touchable>
   );

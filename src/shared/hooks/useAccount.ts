@@ -1,14 +1,22 @@
+import type { User } from '@pinweek/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { currentSession } from '../../store/session';
 import { showToast } from '../../store/toast';
 import { tokenRefused } from '../api/http';
-import { t } from '../i18n';
-import { fetchMe, requestCode, revokeToken, updateMe, verifyCode } from '../services/account';
-import { beginSession, endSession, updateSessionUser } from '../session';
-import type { User } from '@pinweek/contract';
 import { queryClient } from '../api/queryClient';
 import { refreshQueries } from '../api/refreshQueries';
+import { t } from '../i18n';
+import {
+  deleteMe,
+  fetchMe,
+  requestCode,
+  revokeToken,
+  updateMe,
+  verifyCode,
+} from '../services/account';
+import { beginSession, endSession, updateSessionUser } from '../session';
+import { eraseAccountData } from '../session/accountData';
 import { useServerEvent } from './useServerEvent';
 
 const ME = ['me'];
@@ -25,6 +33,8 @@ export function useVerifyCode() {
 export function useUserMutation<Input = void>(call: (input: Input) => Promise<User>) {
   return useMutation({
     mutationFn: call,
+    // One at a time, so that the reply taken in last is the newest.
+    scope: { id: 'user' },
     onSuccess: async (user) => {
       // A refresh that set out before this call would bring the old user back.
       await queryClient.cancelQueries({ queryKey: ME });
@@ -41,6 +51,17 @@ export function useUpdateProfile() {
 export async function signOut(): Promise<void> {
   void Promise.allSettled([revokeToken()]);
   await endSession();
+}
+
+export function useDeleteAccount(userId: string) {
+  return useMutation({
+    mutationFn: deleteMe,
+    onSuccess: async () => {
+      await endSession();
+      await eraseAccountData(userId);
+      showToast(t('settings.deleteAccount.done'));
+    },
+  });
 }
 
 function endRefusedSession(token: string): void {

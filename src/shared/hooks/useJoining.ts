@@ -5,6 +5,7 @@ import { refreshQueries } from '../api/refreshQueries';
 import {
   fetchJoinCodes,
   joinDepartment,
+  leaveDepartment,
   previewJoin,
   regenerateJoinCode,
 } from '../services/joining';
@@ -48,4 +49,8 @@ export function usePreviewJoin() {
 
 export function useJoinDepartment() {
   return useUserMutation(joinDepartment);
+}
+
+export function useLeaveDepartment() {
+  return useUserMutation(leaveDepartment);
 }

@@ -7,3 +7,4 @@ export const verifyCode = (attempt: { email: string; code: string }) =>
 export const revokeToken = () => http.post('/auth/sign-out');
 export const fetchMe = () => http.get<User>('/me');
 export const updateMe = (changes: ProfileChanges) => http.patch<User>('/me', changes);
+export const deleteMe = () => http.delete('/me');

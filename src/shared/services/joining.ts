@@ -7,3 +7,4 @@ export const regenerateJoinCode = (departmentId: string, space: Space) =>
   http.post<SpaceCode>(`/departments/${departmentId}/codes/${space}/regenerate`);
 export const previewJoin = (code: string) => http.post<JoinPreview>('/join/preview', { code });
 export const joinDepartment = (request: JoinRequest) => http.post<User>('/join', request);
+export const leaveDepartment = () => http.post<User>('/leave');

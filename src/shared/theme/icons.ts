@@ -47,6 +47,7 @@ export const icons = {
   reaction: 'happy-outline',
   removeMember: 'person-remove-outline',
   retry: 'refresh-outline',
+  saved: 'phone-portrait-outline',
   scan: 'scan-outline',
   search: 'search-outline',
   searchActive: 'search',

@@ -29,6 +29,7 @@ export const common = {
     Settings: 'Settings',
   },
   withWaiting: '{{label}}, {{count}} waiting',
+  unsaved: { title: 'Discard what you typed?', message: 'It has not been saved.' },
   errors: {
     loadFailed: "This didn't load",
     offline: "You're offline. Check your connection and try again.",

@@ -9,4 +9,5 @@ export { queue } from './queue';
 export { search } from './search';
 export { settings } from './settings';
 export { signIn } from './signIn';
+export { summary } from './summary';
 export { time } from './time';

@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createSavedStore } from './savedStore';
+
+async function openNotes(owner = 'mira') {
+  const store = createSavedStore({ name: 'notes', version: 1, empty: { notes: [] } });
+  await store.open(owner);
+  return store;
+}
+
+const add = (store, note) => store.save(({ notes }) => ({ notes: [...notes, note] }));
+
+beforeEach(() => AsyncStorage.clear());
+
+test('what was saved is there after a restart', async () => {
+  await add(await openNotes(), 'Lab moved');
+
+  const reopened = await openNotes();
+
+  expect(reopened.getState().notes).toEqual(['Lab moved']);
+});
+
+test('changes made at the same moment all count, in order', async () => {
+  const store = await openNotes();
+
+  await Promise.all([add(store, 'first'), add(store, 'second')]);
+
+  expect(store.getState().notes).toEqual(['first', 'second']);
+});
+
+test("one owner does not see another's state", async () => {
+  await add(await openNotes('mira'), 'Lab moved');
+
+  const someoneElses = await openNotes('omar');
+
+  expect(someoneElses.getState().notes).toEqual([]);
+});
+
+test('a write that fails names the likely cause and changes nothing', async () => {
+  const store = await openNotes();
+  jest.spyOn(AsyncStorage, 'setItem').mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await expect(add(store, 'Lab moved')).rejects.toThrow('storage may be full');
+
+  expect(store.getState().notes).toEqual([]);
+});
