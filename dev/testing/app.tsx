@@ -8,6 +8,7 @@ import { signInPhoneAs } from './phone';
 export * from './files';
 export * from './people';
 export * from './phone';
+export * from './steps';
 
 /** Resolves once the first screen shows. The app is signed in if this phone was before. */
 export async function openApp() {

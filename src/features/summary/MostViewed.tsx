@@ -37,7 +37,7 @@ function Place({ place, notice, mostViews }: PlaceProps) {
   const { access, viewCount } = notice;
   const canOpen = access === 'open';
   const title = canOpen
-    ? notice.title
+    ? (notice.title ?? '')
     : t(`summary.${access}`, { day: formatDay(notice.createdAt) });
   const label = t('summary.place', { place, title, count: viewCount });
   const tone = canOpen ? tones.green : tones.grey;
