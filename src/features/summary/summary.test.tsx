@@ -60,7 +60,7 @@ test.each([
 
   await openSummaryWith(ug, { topNotices: [topNotice({ id: 'gone', access })] });
 
-  await see(text);
+  expect(await screen.findByRole('button', { name: `1. ${text}, 12 views` })).toBeDisabled();
 });
 
 test('a top notice that is still up opens', async () => {
