@@ -4,10 +4,11 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { before, describe, test } from 'node:test';
 import { buildSync } from 'esbuild';
+import { TEST_LOGINS } from '../server/testLogins';
 import { expo, scratchFolder } from './expo';
 
 const API_URL = 'https://board.invalid';
-const DEV_ONLY_TEXT = ['staff@example.edu', 'pinweek_preview_token'];
+const DEV_ONLY_TEXT = [...Object.values(TEST_LOGINS), 'pinweek_preview_token'];
 const DEV_ONLY_FILE = /^dev\/|\/testing\/|\.test\./;
 const HERMES_MAGIC = 'c61fbc03c103191f';
 
