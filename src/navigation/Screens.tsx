@@ -1,6 +1,7 @@
 import { isStaffMember, type User } from '@pinweek/contract';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ComposeScreen, composeScreenId } from '../features/compose/ComposeScreen';
 import { QrCodeScreen } from '../features/department/codes/QrCodeScreen';
 import { QrCodesScreen } from '../features/department/codes/QrCodesScreen';
 import { CreateDepartmentScreen } from '../features/department/create/CreateDepartmentScreen';
@@ -69,6 +70,7 @@ function memberScreens() {
 function staffScreens() {
   return (
     <>
+      <Stack.Screen name="Compose" component={ComposeScreen} getId={composeScreenId} />
       <Stack.Screen name="PendingSync" component={PendingSyncScreen} />
       <Stack.Screen name="QrCodes" component={QrCodesScreen} />
       <Stack.Screen name="QrCode" component={QrCodeScreen} options={{ animation: 'fade' }} />

@@ -26,7 +26,10 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Notice: { noticeId: string };
 
-  Compose: { mode: 'new'; space?: Space } | { mode: 'edit' | 'postAgain'; notice: Notice };
+  Compose: ({ mode: 'new'; space?: Space } | { mode: 'edit' | 'postAgain'; notice: Notice }) & {
+    /** Shows this saved draft, even if it is still empty. */
+    draftId?: string;
+  };
 
   Scanner: undefined;
 

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useConnectionStore } from '../../store/connection';
+import { useConnectionStore, useIsOffline } from '../../store/connection';
 import { useQueueStore, useUploadStore } from '../../store/queue';
 import { fileOf, isWaiting, type PendingAction } from '../offline/queue/actions';
 import { actionSettled } from '../offline/queue/attempt';
-import { isHeld } from '../offline/queue/order';
+import { isHeld, nextInLine } from '../offline/queue/order';
 import { startQueue } from '../offline/queue/runner';
 import type { Outcome } from '../offline/queue/send';
 import { useOnForeground } from './useOnForeground';
@@ -51,6 +51,12 @@ export function useActionProgress(id: string | null | undefined) {
 
   if (!action) return null;
   return { action, phase: phaseOf(action, hasNetwork), fraction: Math.min(1, percent / 100) };
+}
+
+/** Whether an action is going out now: not finished, offline, backing off or behind another. */
+export function useIsUnderWay(id: string | null | undefined): boolean {
+  const next = useQueueStore(({ actions }) => nextInLine(actions));
+  return !useIsOffline() && next?.id === id && next?.nextTryAt === null;
 }
 
 /** Whether an action is stuck behind the failed post of its notice. */

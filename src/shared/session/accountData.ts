@@ -2,6 +2,7 @@ import { dismissDialogs } from '../../store/dialog';
 import { closeMenu } from '../../store/menu';
 import { useToldStore } from '../../store/told';
 import { queryClient } from '../api/queryClient';
+import { draftStorage } from '../drafts/storage';
 import { closeCache } from '../offline/cache';
 import { unsentEngagements } from '../offline/engagement';
 import { queueStorage } from '../offline/queue/storage';
@@ -14,7 +15,7 @@ interface AccountStore {
 }
 
 /** Saved stores that belong to one account. Sign-out keeps them on disk for its next sign-in. */
-const accountStores: AccountStore[] = [useToldStore, queueStorage, unsentEngagements];
+const accountStores: AccountStore[] = [useToldStore, queueStorage, draftStorage, unsentEngagements];
 
 export async function openAccountData(userId: string): Promise<void> {
   await Promise.all(accountStores.map((store) => store.open(userId)));

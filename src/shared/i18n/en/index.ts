@@ -1,5 +1,6 @@
 export { board } from './board';
 export { common } from './common';
+export { compose } from './compose';
 export { department } from './department';
 export { files } from './files';
 export { notice } from './notice';

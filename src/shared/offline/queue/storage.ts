@@ -5,6 +5,7 @@ import { useQueueStore } from '../../../store/queue';
 import { device } from '../../device';
 import { t } from '../../i18n';
 import { ShownError } from '../../utils/errors';
+import { extensionOf } from '../../utils/fileName';
 import { oneAtATime } from '../../utils/oneAtATime';
 import { fileOf, isWaiting, type LocalFile, type PendingAction } from './actions';
 
@@ -22,10 +23,8 @@ export function findAction(id: string): PendingAction | undefined {
 
 const outboxOf = (userId: string) => `outbox/${userId}`;
 
-/** Keeps the extension, which players go by. */
 export function newOutboxPath(userId: string, file: LocalFile): string {
-  const extension = /\.\w+$/.exec(file.path)?.[0] ?? '';
-  return `${outboxOf(userId)}/${randomUUID()}${extension}`;
+  return `${outboxOf(userId)}/${randomUUID()}${extensionOf(file.path)}`;
 }
 
 function neededPaths(): string[] {

@@ -1,0 +1,16 @@
+import { useRef } from 'react';
+
+/** Returns a function that runs a task, unless the one that it was given before is still running. */
+export function useSingleTap() {
+  const isRunning = useRef(false);
+
+  return async function runAlone(task: () => Promise<unknown>): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    try {
+      await task();
+    } finally {
+      isRunning.current = false;
+    }
+  };
+}

@@ -1,0 +1,188 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  colleagueOf,
+  goOffline,
+  goOnline,
+  openAppAs,
+  ownerOf,
+  physics,
+  quitApp,
+  restartApp,
+} from '../../../dev/testing/app';
+import {
+  button,
+  composeCloses,
+  field,
+  keepDraft,
+  postAs,
+  staffComposing,
+  tap,
+  tapSpace,
+  write,
+} from './testing';
+
+/** Returns how to free the storage again. */
+function fillStorage() {
+  const save = AsyncStorage.setItem.getMockImplementation();
+  AsyncStorage.setItem.mockRejectedValue(new Error('The disk is full.'));
+  return () => AsyncStorage.setItem.mockImplementation(save);
+}
+
+describe('posting', () => {
+  test('a notice reaches the server with its tidied text and chosen spaces', async () => {
+    const staff = await staffComposing();
+    await write('Details', 'Room 214\n');
+    tapSpace('Alumni');
+
+    const notice = await postAs(staff, ' Lab moved ');
+
+    expect(notice).toMatchObject({
+      title: 'Lab moved',
+      body: 'Room 214',
+      spaces: ['ug', 'alumni'],
+    });
+  });
+
+  test("the board's space is chosen to begin with", async () => {
+    await openAppAs(await ownerOf('Physics'));
+    fireEvent.press(await screen.findByRole('radio', { name: 'PG' }));
+
+    await tap('New notice');
+
+    expect(await screen.findByRole('checkbox', { checked: true })).toHaveTextContent(/PG/);
+  });
+
+  test('the footer counts the students in the chosen spaces', async () => {
+    await staffComposing((await physics()).staff);
+
+    tapSpace('PG');
+
+    expect(await screen.findByText('Reaches 2 students · expires in 7 days')).toBeOnTheScreen();
+  });
+
+  test('each field says what is wrong with it', async () => {
+    await staffComposing();
+    await write('Details', 'x'.repeat(5001));
+    tapSpace('UG');
+
+    await tap('Post');
+
+    expect(screen.getByText("The title can't be empty.")).toBeOnTheScreen();
+    expect(screen.getByText('The details can have at most 5000 characters.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose at least one space.')).toBeOnTheScreen();
+  });
+
+  test('a double tap on Post makes one notice', async () => {
+    const staff = await staffComposing();
+    await write('Title', 'Lab moved');
+
+    const post = await button('Post');
+    fireEvent.press(post);
+    fireEvent.press(post);
+
+    await screen.findByText('Notice posted');
+    expect(await staff.board()).toHaveLength(1);
+  });
+
+  test('offline, Compose closes and the notice goes once the phone is back', async () => {
+    const staff = await staffComposing();
+    await write('Title', 'Lab moved');
+    await goOffline();
+
+    await tap('Post');
+    await screen.findByText("Queued. It will send once you're back online.");
+    await goOnline();
+
+    await screen.findByText(/days left/);
+    expect(await staff.board()).toMatchObject([{ title: 'Lab moved' }]);
+  });
+
+  test('the next notice starts empty', async () => {
+    await postAs(await staffComposing());
+
+    await tap('New notice');
+
+    expect(await field('Title')).toHaveDisplayValue('');
+  });
+});
+
+describe('the draft', () => {
+  test('an empty one closes without a question', async () => {
+    await staffComposing();
+
+    await tap('Close');
+
+    expect(await button('New notice')).toBeOnTheScreen();
+  });
+
+  test('a kept one is there next time', async () => {
+    await staffComposing();
+    await write('Title', 'Lab moved');
+
+    await keepDraft();
+    await tap('New notice');
+
+    expect(await field('Title')).toHaveDisplayValue('Lab moved');
+  });
+
+  test('a discarded one is gone', async () => {
+    await staffComposing();
+    await write('Title', 'Lab moved');
+
+    await tap('Close');
+    await tap('Discard');
+    await composeCloses();
+    await tap('New notice');
+
+    expect(await field('Title')).toHaveDisplayValue('');
+  });
+
+  test('it survives the app being killed', async () => {
+    await staffComposing();
+    await write('Details', 'Room 214');
+
+    await restartApp();
+    await tap('New notice');
+
+    expect(await field('Details')).toHaveDisplayValue('Room 214');
+  });
+
+  test('a colleague on the same phone does not see it', async () => {
+    const staff = await staffComposing();
+    await write('Title', 'Lab moved');
+    await quitApp();
+
+    await staffComposing(await colleagueOf(staff));
+
+    expect(await field('Title')).toHaveDisplayValue('');
+  });
+
+  test('a full phone says so, and the draft can be posted once there is room', async () => {
+    const staff = await staffComposing();
+    const freeStorage = fillStorage();
+
+    await write('Title', 'Lab moved');
+    await screen.findByText(/This draft isn't saved/);
+    await tap('Post');
+    expect(await screen.findByRole('alert')).toHaveTextContent(/storage may be full/);
+    freeStorage();
+    await tap('Post');
+
+    await screen.findByText('Notice posted');
+    expect(await staff.board()).toMatchObject([{ title: 'Lab moved' }]);
+  });
+
+  test('one that a full phone cannot keep stays on screen', async () => {
+    await staffComposing();
+    const freeStorage = fillStorage();
+    await write('Title', 'Lab moved');
+
+    await tap('Close');
+    await tap('Keep draft');
+    await screen.findByText(/This couldn't be saved/);
+    freeStorage();
+
+    expect(await field('Title')).toHaveDisplayValue('Lab moved');
+  });
+});

@@ -1,0 +1,12 @@
+/** What staff have written and not yet posted. docs/attachments.md has the rules. */
+export { attachScan } from './attachScan';
+export { changesIn, holdsWork, newDraft, startingFile, textOf } from './draft';
+export { draftFor, isUnfinished, keptDraft } from './reopen';
+export {
+  findDraft,
+  removeDraft,
+  savedDrafts,
+  saveDraft,
+  setDraftFile,
+  withWorkFolder,
+} from './storage';

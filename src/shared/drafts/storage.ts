@@ -1,0 +1,88 @@
+/** Drafts on disk. A draft's file exists exactly as long as the draft names it. */
+import { randomUUID } from 'expo-crypto';
+import { useDraftStore, type Draft } from '../../store/drafts';
+import { currentSession } from '../../store/session';
+import { device } from '../device';
+import type { LocalFile } from '../offline/queue';
+import { throwStorageError } from '../utils/errors';
+import { extensionOf } from '../utils/fileName';
+import { oneAtATime } from '../utils/oneAtATime';
+import { takesPlaceOf } from './draft';
+
+const WORK_FOLDER = 'preparing';
+
+const inTurn = oneAtATime();
+const folderOf = (userId?: string) => `drafts/${userId}`;
+
+export const savedDrafts = () => useDraftStore.getState().drafts;
+
+export function findDraft(noticeId: string | undefined): Draft | undefined {
+  return savedDrafts().find((draft) => draft.noticeId === noticeId);
+}
+
+function neededPaths(): string[] {
+  return savedDrafts().flatMap(({ file }) => (file && file !== 'original' ? file.path : []));
+}
+
+/** A file that cannot be removed now goes in the next launch's sweep. */
+async function removeUnneeded(paths: string[]): Promise<void> {
+  const unneeded = paths.filter((path) => !neededPaths().includes(path));
+  await Promise.allSettled(unneeded.map(device().files.remove));
+}
+
+async function saveDrafts(drafts: Draft[]): Promise<void> {
+  const neededBefore = neededPaths();
+  await useDraftStore.save(() => ({ drafts }));
+  await removeUnneeded(neededBefore);
+}
+
+const draftsBesides = (noticeId: string) =>
+  savedDrafts().filter((draft) => draft.noticeId !== noticeId);
+
+function put(draft: Draft): Promise<void> {
+  const others = draftsBesides(draft.noticeId).filter((other) => !takesPlaceOf(draft, other));
+  return saveDrafts([...others, draft]);
+}
+
+/** Leaves a saved draft's file as it is: one may have been attached since the caller looked. */
+export const saveDraft = (draft: Draft) =>
+  inTurn(() => put({ ...draft, file: (findDraft(draft.noticeId) ?? draft).file }));
+
+export const removeDraft = (noticeId: string) => inTurn(() => saveDrafts(draftsBesides(noticeId)));
+
+/** Moves the file into a saved draft. If that fails, the draft keeps the file that it had. */
+export const setDraftFile = (noticeId: string, file: LocalFile | null) =>
+  inTurn(async () => {
+    const draft = findDraft(noticeId);
+    if (!draft) return;
+    if (!file) return put({ ...draft, file });
+
+    const path = `${folderOf(currentSession()?.user.id)}/${randomUUID()}${extensionOf(file.path)}`;
+    try {
+      await device().files.move(file.path, path).catch(throwStorageError);
+      await put({ ...draft, file: { ...file, path } });
+    } finally {
+      await removeUnneeded([path]);
+    }
+  });
+
+/** Lends a folder for getting a file ready. Whatever is left in it goes afterwards. */
+export async function withWorkFolder(work: (folder: string) => Promise<void>): Promise<void> {
+  const { files } = device();
+  const folder = `${WORK_FOLDER}/${randomUUID()}`;
+  await work(folder).finally(() => files.remove(folder));
+}
+
+export const draftStorage = {
+  open: (userId: string) =>
+    inTurn(async () => {
+      await useDraftStore.open(userId);
+      await removeUnneeded([WORK_FOLDER, ...(await device().files.list(folderOf(userId)))]);
+    }),
+  close: () => inTurn(useDraftStore.close),
+  erase: (userId: string) =>
+    inTurn(async () => {
+      await useDraftStore.erase(userId);
+      await device().files.remove(folderOf(userId));
+    }),
+};
