@@ -1,6 +1,15 @@
 import pg from 'pg';
 import { afterAll, afterEach, expect, test } from 'vitest';
-import { context, db, emptyBoard, eventually, refusalOf, signedOut } from '../testing';
+import {
+  context,
+  db,
+  emptyBoard,
+  eventually,
+  openSocket,
+  refusalOf,
+  server,
+  signedOut,
+} from '../testing';
 
 const { name } = await db.one(`SELECT current_database() AS name`);
 const admin = new pg.Client(context.settings.databaseUrl.replace(name, 'postgres'));
@@ -48,7 +57,7 @@ test('without the database, a socket is refused with 503', async () => {
   const { student } = await emptyBoard();
   await takeDatabaseDown();
 
-  await expect(student.listen()).rejects.toThrow('503');
+  await expect(openSocket(student.token, server)).rejects.toThrow('503');
 });
 
 test('a write that is cut half way gets 503 and changes nothing', async () => {

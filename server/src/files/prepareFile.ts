@@ -17,7 +17,7 @@ interface FileType {
   extension: string;
 }
 type Content = FileType & { seconds?: number };
-export type PreparedFile = FileType & Pick<Attachment, 'sizeBytes' | 'durationSec'>;
+type PreparedFile = FileType & Pick<Attachment, 'sizeBytes' | 'durationSec'>;
 
 const TYPES = {
   pdf: { kind: 'pdf', mime: 'application/pdf', extension: 'pdf' },

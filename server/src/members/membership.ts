@@ -6,7 +6,7 @@ import { announce } from '../realtime/changes';
 import { forgetRemoval } from './queries';
 
 /** Where a member is. Staff are in no space. */
-export interface Place {
+interface Place {
   departmentId: string;
   space: Space | null;
 }

@@ -1,9 +1,5 @@
 /** The contract's notice types, as columns over `notices n`. */
 
-export const NOTICE_COUNT_COLUMNS = `
-  n.view_count AS "viewCount", n.download_count AS "downloadCount",
-  n.reaction_counts AS "reactionCounts", n.comment_count AS "commentCount"`;
-
 /** Over `uploads`. */
 export const ATTACHMENT_COLUMNS = `
   kind, file_key AS "fileKey", '/files/' || file_key AS url, name, size_bytes AS "sizeBytes",
@@ -19,7 +15,8 @@ export const SHARED_NOTICE_COLUMNS = `
   ) AS attachment,
   n.comments_enabled AS "commentsEnabled", n.status, iso_time(n.created_at) AS "createdAt",
   iso_time(n.expires_at) AS "expiresAt", iso_time(n.edited_at) AS "editedAt",
-  ${NOTICE_COUNT_COLUMNS}`;
+  n.view_count AS "viewCount", n.download_count AS "downloadCount",
+  n.reaction_counts AS "reactionCounts", n.comment_count AS "commentCount"`;
 
 /** The reader's id must be the statement's $1. */
 export const NOTICE_COLUMNS = `

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sample } from '../files/testing/samples';
 import { httpClient, signedOut } from './http';
 import { lastCodeFor, server } from './server';
-import { openSocket } from './socket';
+import { changesDelivered, openSocket } from './socket';
 
 export const newEmail = () => `${randomUUID()}@example.edu`;
 
@@ -37,6 +37,12 @@ function person(session, through = server) {
     return http.post('/notices', await draft({ fileKey }));
   }
 
+  /** Opens a socket that hears nothing of what was done before. */
+  async function listen(options) {
+    await changesDelivered(through);
+    return openSocket(token, through, options);
+  }
+
   const page = (query = {}) => http.get(`/notices?${new URLSearchParams(query)}`);
 
   return {
@@ -47,7 +53,7 @@ function person(session, through = server) {
     me,
     /** The same person, talking to another server process. */
     through: (otherServer) => person(session, otherServer),
-    listen: (options) => openSocket(token, through, options),
+    listen,
     join: (code, options = {}) => http.post('/join', { code, ...options }),
     draft,
     postNotice: async (fields) => http.post('/notices', await draft(fields)),

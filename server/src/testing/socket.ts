@@ -39,7 +39,7 @@ export async function openSocket(token, { url }, options = {}) {
 /** A server delivers changes in order: once a new one has arrived, all earlier ones have gone out. */
 export async function changesDelivered(server) {
   const bystander = await signIn();
-  const phone = await bystander.through(server).listen();
+  const phone = await openSocket(bystander.token, server);
   await bystander.patch('/me', {});
   await phone.hears('account.changed');
 }
