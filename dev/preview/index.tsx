@@ -1,6 +1,7 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { prepareZXingModule } from 'barcode-detector';
 import { registerRootComponent } from 'expo';
+import { AccessibilityInfo } from 'react-native';
 import { installDevice } from '../../src/shared/device';
 import { openBrowserDevice } from './device';
 import { standInForNetwork } from './network';
@@ -9,6 +10,8 @@ const locateFile = (name: string) => `/vendor/${name}`;
 
 async function start() {
   standInForNetwork();
+  // react-native-web lacks the call that moves a screen reader's focus.
+  AccessibilityInfo.sendAccessibilityEvent = () => {};
   prepareZXingModule({ overrides: { locateFile } });
   const [device] = await Promise.all([openBrowserDevice(), LoadSkiaWeb({ locateFile })]);
   installDevice(device);

@@ -2,6 +2,7 @@ import { isStaffMember } from '@pinweek/contract';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
 import { isInDepartment, UserContext } from '../shared/hooks/useUser';
+import { MenuWatch } from '../shared/menus/MenuWatch';
 import { colors } from '../shared/theme';
 import { useSessionStore, type Session } from '../store/session';
 import { Screens } from './Screens';
@@ -36,6 +37,7 @@ function MembershipNavigation({ session }: { session: Session | null }) {
         <>
           <SignedInServices token={session.token} />
           {isInDepartment(session.user) && <MemberServices />}
+          <MenuWatch />
           {isStaffMember(session.user) && <StaffServices />}
         </>
       )}

@@ -12,10 +12,17 @@ export interface MenuItem {
   onPress(): unknown;
 }
 
+export interface MenuTarget {
+  noticeId: string;
+  commentId?: string;
+}
+
 export interface Menu {
   /** Shows what the menu acts on: usually a `MenuHead`. */
   head: ReactNode;
   items: MenuItem[];
+  /** If this disappears, the menu closes and says why. */
+  target?: MenuTarget;
 }
 
 export const useMenuStore = create<{ menu: Menu | null }>(() => ({ menu: null }));

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../../shared/components/ErrorState';
 import { Header } from '../../shared/components/Header';
+import { IconButton } from '../../shared/components/IconButton';
 import { Screen, ScreenBody } from '../../shared/components/Screen';
 import { Skeleton } from '../../shared/components/Skeleton';
 import { useNotice } from '../../shared/hooks/useNotice';
+import { useNoticeMenu } from '../../shared/menus/useNoticeMenu';
 import type { ScreenProps } from '../../shared/routes';
 import { GoneNotice } from './GoneNotice';
 import { NoticeContent } from './NoticeContent';
@@ -12,11 +14,25 @@ import { useOpening } from './useOpening';
 export function NoticeScreen({ route }: ScreenProps<'Notice'>) {
   const { t } = useTranslation();
   const { notice, published, ...absence } = useNotice(route.params.noticeId);
+  const openMenu = useNoticeMenu();
   useOpening(published);
 
   return (
     <Screen>
-      <Header title={t('notice.title')} exit="back" />
+      <Header
+        title={t('notice.title')}
+        exit="back"
+        action={
+          notice && (
+            <IconButton
+              icon="more"
+              variant="glass"
+              label={t('menu.forThisNotice')}
+              onPress={() => openMenu(notice)}
+            />
+          )
+        }
+      />
       {notice ? (
         <NoticeContent key={notice.id} notice={notice} />
       ) : (

@@ -21,11 +21,13 @@ export function isListedIn({ space, q = '' }: NoticeFilter) {
   };
 }
 
-/** Sorts as the server's board does, ties included. */
-export function positionOf({ createdAt, id }: SharedNotice): string {
+type Dated = Pick<SharedNotice, 'id' | 'createdAt'>;
+
+/** Sorts as the server does, ties included. */
+export function positionOf({ createdAt, id }: Dated): string {
   return `${createdAt} ${id}`;
 }
 
-export function newestFirst(a: SharedNotice, b: SharedNotice): number {
+export function newestFirst(a: Dated, b: Dated): number {
   return positionOf(a) > positionOf(b) ? -1 : 1;
 }

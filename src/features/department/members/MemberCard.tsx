@@ -2,11 +2,10 @@ import type { Member } from '@pinweek/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../shared/components/Avatar';
-import { cardStyle } from '../../../shared/components/Card';
-import { IconButton } from '../../../shared/components/IconButton';
+import { Card, cardStyle } from '../../../shared/components/Card';
 import { Pill } from '../../../shared/components/Pill';
 import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
+import { MENU_BUTTON_ROOM, WithMenu } from '../../../shared/components/WithMenu';
 import { useUser } from '../../../shared/hooks/useUser';
 import { colors, spacing } from '../../../shared/theme';
 
@@ -15,17 +14,10 @@ export function MemberCard({ member, onMenu }: { member: Member; onMenu(member: 
   const isSelf = useUser().id === member.id;
   const numbers = [member.memberNumber, member.phone].filter(Boolean).join(' · ');
 
-  // The long press is a shortcut. Screen readers skip it, and reach the text and the ⋯ button.
-  return (
-    <Touchable
-      accessible={false}
-      role="none"
-      disabled={isSelf}
-      onLongPress={() => onMenu(member)}
-      style={[cardStyle, styles.card]}
-    >
+  const content = (
+    <>
       <Avatar name={member.displayName} size={40} />
-      <View accessible style={styles.words}>
+      <View style={styles.words}>
         <View style={styles.nameLine}>
           <Text variant="bodyStrong" style={styles.name}>
             {member.displayName}
@@ -42,22 +34,29 @@ export function MemberCard({ member, onMenu }: { member: Member; onMenu(member: 
           </Text>
         )}
       </View>
-      {!isSelf && (
-        <IconButton
-          icon="more"
-          label={t('department.members.menu', { name: member.displayName })}
-          onPress={() => onMenu(member)}
-          style={styles.more}
-        />
-      )}
-    </Touchable>
+    </>
+  );
+
+  if (isSelf)
+    return (
+      <Card accessible style={styles.card}>
+        {content}
+      </Card>
+    );
+  return (
+    <WithMenu
+      name={member.displayName}
+      onMenu={() => onMenu(member)}
+      style={[cardStyle, styles.card]}
+    >
+      {content}
+    </WithMenu>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1, gap: 2, paddingRight: MENU_BUTTON_ROOM },
   nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexShrink: 1 },
-  more: { marginHorizontal: -spacing.small },
 });

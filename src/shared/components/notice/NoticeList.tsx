@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 import type { NoticeListState } from '../../hooks/useNoticeList';
+import { useNoticeMenu } from '../../menus/useNoticeMenu';
 import { PagedList } from '../PagedList';
 import { NoticeCard } from './NoticeCard';
 
@@ -13,12 +14,14 @@ interface Props {
 }
 
 export function NoticeList({ list, query, ...props }: Props) {
+  const openMenu = useNoticeMenu();
+
   return (
     <PagedList
       testID="notice-list"
       items={list.notices}
       list={list}
-      renderItem={({ item }) => <NoticeCard notice={item} query={query} />}
+      renderItem={({ item }) => <NoticeCard notice={item} query={query} onMenu={openMenu} />}
       {...props}
     />
   );

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, radius, spacing } from '../../theme';
-
-const MENU_BUTTON_ROOM = 32;
+import { MENU_BUTTON_ROOM } from '../WithMenu';
 
 export const styles = StyleSheet.create({
   card: { gap: 7 },

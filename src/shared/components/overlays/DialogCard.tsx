@@ -4,6 +4,7 @@ import { colors, radius, shadows, spacing } from '../../theme';
 import { Button } from '../Button';
 import { Text } from '../Text';
 import { TintedIcon } from '../TintedIcon';
+import { FirstRead } from './FirstRead';
 import { Scrim } from './Scrim';
 
 export function DialogCard({ dialog }: { dialog: Dialog }) {
@@ -14,9 +15,11 @@ export function DialogCard({ dialog }: { dialog: Dialog }) {
           <View style={styles.icon}>
             <TintedIcon icon={dialog.icon} tone={dialog.tone} size={60} />
           </View>
-          <Text role="heading" variant="heading" centered style={styles.title}>
-            {dialog.title}
-          </Text>
+          <FirstRead key={dialog.title}>
+            <Text role="heading" variant="heading" centered style={styles.title}>
+              {dialog.title}
+            </Text>
+          </FirstRead>
           <Text color={colors.muted} centered style={styles.message}>
             {dialog.message}
           </Text>

@@ -5,6 +5,7 @@ import { useMenuStore } from '../../../store/menu';
 import { useToastStore } from '../../../store/toast';
 import { ActionMenu } from './ActionMenu';
 import { DialogCard } from './DialogCard';
+import { TapShield } from './TapShield';
 import { ToastBar } from './ToastBar';
 
 /**
@@ -22,9 +23,10 @@ export function Overlays({ children }: { children: ReactNode }) {
       <View aria-hidden={Boolean(menu ?? dialog)} collapsable={false} style={styles.app}>
         {children}
       </View>
-      {menu && !dialog && <ActionMenu menu={menu} />}
       {dialog && <DialogCard dialog={dialog} />}
       {toast && <ToastBar toast={toast} />}
+      {menu && !dialog && <ActionMenu menu={menu} />}
+      <TapShield after={dialog ?? menu} />
     </>
   );
 }

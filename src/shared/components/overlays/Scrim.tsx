@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, type ViewStyle } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { colors, spacing } from '../../theme';
@@ -24,6 +24,7 @@ export function Scrim({ onDismiss, justifyContent, children }: Props) {
       aria-modal
       onAccessibilityEscape={onDismiss}
       entering={FadeIn.duration(150)}
+      exiting={FadeOut.duration(200)}
       style={[StyleSheet.absoluteFill, styles.scrim, safeArea, { justifyContent }]}
     >
       <Pressable aria-hidden testID="scrim" onPress={onDismiss} style={StyleSheet.absoluteFill} />

@@ -126,7 +126,6 @@ export const department = {
     offline: "You're offline. Changes need a connection.",
     owner: 'Owner',
     you: 'You',
-    menu: 'Actions for {{name}}',
     empty: 'Nobody has joined yet',
     emptyMessage: 'People join this space by scanning its QR code.',
     showCode: 'Show the QR code',

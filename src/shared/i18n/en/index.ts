@@ -1,8 +1,11 @@
 export { board } from './board';
+export { comments } from './comments';
 export { common } from './common';
 export { compose } from './compose';
 export { department } from './department';
 export { files } from './files';
+export { menu } from './menu';
+export { moderation } from './moderation';
 export { notice } from './notice';
 export { pendingSync } from './pendingSync';
 export { push } from './push';
