@@ -69,15 +69,25 @@ test("nothing is pushed to a student's other, unregistered phone", async () => {
   expect(await pushes()).toEqual(NO_PUSH);
 });
 
-test("nothing is pushed to staff, for their own notice or a colleague's", async () => {
-  const { staff, addColleague } = await emptyBoard();
+test('nothing is pushed to the author', async () => {
+  const { staff } = await emptyBoard();
   await register(staff);
   const pushes = await watchPushes(staff);
 
   await staff.postNotice();
-  await (await addColleague()).postNotice();
 
   expect(await pushes()).toEqual(NO_PUSH);
+});
+
+test("staff are pushed a colleague's notice", async () => {
+  const { staff, addColleague } = await emptyBoard();
+  await register(staff);
+  const pushes = await watchPushes(staff);
+  const colleague = await addColleague();
+
+  const { id } = await colleague.postNotice();
+
+  expect(await pushes()).toMatchObject({ running: [{ noticeId: id }], closed: [{ noticeId: id }] });
 });
 
 test('an edit pushes nothing, even to a space that it adds', async () => {

@@ -37,7 +37,7 @@ export function listMissedPushes(db: Db, sessionId: string): Promise<Push[]> {
      JOIN notices n ON can_see(n, u.department_id, u.space)
      WHERE p.session_id = $1
        AND u.push_enabled
-       AND u.space = ANY (coalesce(n.first_spaces, n.spaces))
+       AND (u.role = 'staff' OR u.space = ANY (coalesce(n.first_spaces, n.spaces)))
        AND u.id IS DISTINCT FROM n.author_id
        AND n.created_at > greatest(p.created_at, u.joined_at, u.push_enabled_at)
        AND NOT EXISTS (SELECT FROM engagements WHERE user_id = u.id AND notice_id = n.id AND viewed)

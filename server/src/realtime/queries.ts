@@ -8,7 +8,7 @@ import type { Listener } from './connections';
 export function findListeners(db: Db, sessionIds: string[]): Promise<Listener[]> {
   return db.rows(
     `SELECT u.id, u.role, u.department_id AS "departmentId", u.space, s.id AS "sessionId",
-            u.push_enabled AND u.space IS NOT NULL AND p.session_id IS NOT NULL AS "wantsPush"
+            u.push_enabled AND p.session_id IS NOT NULL AS "wantsPush"
      FROM sessions s
      JOIN users u ON u.id = s.user_id
      LEFT JOIN push_registrations p ON p.session_id = s.id

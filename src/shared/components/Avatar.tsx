@@ -4,8 +4,11 @@ import { Text } from './Text';
 
 const AVATAR_TONES: Tone[] = ['green', 'blue', 'violet', 'amber'];
 
+/** Otherwise half of a department's initials would start with D. */
+const TITLES = /^((dr|prof|professor|mr|mrs|ms|mx)\.?\s+)+/i;
+
 function initialsOf(name: string): string {
-  const words = name.match(/[\p{L}\p{N}]\S*/gu) ?? [name];
+  const words = name.replace(TITLES, '').match(/[\p{L}\p{N}]\S*/gu) ?? [name];
   const firstAndLast = words.length > 1 ? [words[0], words.at(-1)] : words;
   return firstAndLast
     .map((word = '') => [...word][0])

@@ -54,7 +54,7 @@ async function offerNotifications(department: string): Promise<void> {
   if (wantsThem) await askSystem();
 }
 
-/** Asks a new student for permission, with the reason first, once on each phone. */
+/** Asks a new member for permission, with the reason first, once on each phone. */
 export function usePushOffer(): void {
   const member = useMember();
   const isNeeded = getsPushes(member);

@@ -15,7 +15,7 @@ const stop = () => void stopPushes().catch(reportPushFault);
 const withdraw = (noticeId: string) => void withdrawPush(noticeId).catch(reportPushFault);
 const withdrawExpired = () => void withdrawExpiredPushes().catch(reportPushFault);
 
-/** Shows pushes while a student wants them. Mount it above sign-in, so that it sees a sign-out too. */
+/** Shows pushes while a member wants them. Mount it above sign-in, so that it sees a sign-out too. */
 export function usePushDelivery(): void {
   const recipient = useSessionStore(currentRecipient);
 

@@ -1,4 +1,4 @@
-import { physics } from '../../../dev/testing/people';
+import { newcomer, physics } from '../../../dev/testing/people';
 import { fakePush, loseServer, quitApp, signInPhoneAs } from '../../../dev/testing/phone';
 import * as pushService from '../services/push';
 import { endSession } from '../session';
@@ -95,8 +95,8 @@ describe('while the app is closed', () => {
   });
 });
 
-test("a staff member's phone is not registered", async () => {
-  await signInPhoneAs((await physics()).staff);
+test('the phone of somebody in no department is not registered', async () => {
+  await signInPhoneAs(await newcomer('student'));
 
   await catchUpOnPushes();
 

@@ -1,8 +1,7 @@
 import type { User } from '@pinweek/contract';
 import { useSessionStore } from '../../store/session';
 
-/** A notice is pushed to the students of its spaces, and never to staff. */
-export const getsPushes = (user: User) => user.space !== null && user.pushEnabled;
+export const getsPushes = (user: User) => user.departmentId !== null && user.pushEnabled;
 
 /** Names the sign-in and membership that this phone shows pushes for. Null when it shows none. */
 export function currentRecipient({ session } = useSessionStore.getState()): string | null {
