@@ -9,6 +9,7 @@ import { DeleteDepartmentScreen } from '../features/department/DeleteDepartmentS
 import { InviteColleagueScreen } from '../features/department/invitations/InviteColleagueScreen';
 import { JoinScreen } from '../features/department/join/JoinScreen';
 import { MembersScreen } from '../features/department/members/MembersScreen';
+import { AttachmentScreen } from '../features/notice/attachment/AttachmentScreen';
 import { NoticeScreen } from '../features/notice/NoticeScreen';
 import { PendingSyncScreen } from '../features/pendingSync/PendingSyncScreen';
 import { ProfileScreen } from '../features/settings/ProfileScreen';
@@ -20,6 +21,9 @@ import type { StackRoutes } from '../shared/routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** A swipe pans what is zoomed, and must not go back. */
+const viewerOptions = { animation: 'fade', gestureEnabled: false } as const;
 
 /** The screens that a user can reach. The first is where they start. */
 function screensFor(user?: User) {
@@ -62,6 +66,7 @@ function memberScreens() {
     <>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Notice" component={NoticeScreen} />
+      <Stack.Screen name="Attachment" component={AttachmentScreen} options={viewerOptions} />
       <Stack.Screen name="Join" component={JoinScreen} />
     </>
   );

@@ -25,6 +25,8 @@ export type StackRoutes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Notice: { noticeId: string };
+  /** A notice's PDF or image, full screen. */
+  Attachment: { noticeId: string };
 
   Compose: ({ mode: 'new'; space?: Space } | { mode: 'edit' | 'postAgain'; notice: Notice }) & {
     /** Shows this saved draft, even if it is still empty. */

@@ -8,6 +8,8 @@ import { Text } from '../../shared/components/Text';
 import type { ShownNotice } from '../../shared/offline/queue';
 import { colors } from '../../shared/theme';
 import { formatWeekday } from '../../shared/utils/dates';
+import { AttachmentBlock } from './attachment/AttachmentBlock';
+import { hasFile } from './attachment/useNoticeFile';
 import { LinkedText } from './LinkedText';
 import { styles } from './notice.styles';
 import { NoticeReach } from './NoticeReach';
@@ -36,6 +38,7 @@ export function NoticeArticle({ notice }: { notice: ShownNotice }) {
         {notice.editedAt && ` · ${t('notice.edited')}`}
       </Text>
       {notice.body !== '' && <LinkedText text={notice.body} />}
+      {hasFile(notice) && <AttachmentBlock notice={notice} />}
       {notice.unsent ? <UnsentStatus noticeId={notice.id} /> : <NoticeReach notice={notice} />}
     </Card>
   );

@@ -11,6 +11,9 @@ import { fetchNotice } from './notices';
 
 const PARTIAL_DOWNLOADS = 'partial';
 
+/** For a file of the moment. If the app is killed with it there, the next launch removes it. */
+export const newScratchPath = () => `${PARTIAL_DOWNLOADS}/${randomUUID()}`;
+
 /** As axios does, leaves a body that is not JSON as text. */
 function parseBody(body: string): unknown {
   try {
@@ -41,6 +44,11 @@ export async function uploadFile(
   return readReply({ status, data }, token);
 }
 
+/** How to ask for a file, to download or to stream it. */
+export function fileRequest({ url }: Attachment) {
+  return { url: device().apiUrl + url, headers: authHeaders() };
+}
+
 /** The phone gives no status for a failed download, so the notice's own route is asked. */
 async function explainFailedDownload(noticeId: string, wanted: Attachment): Promise<never> {
   const { attachment } = await fetchNotice(noticeId);
@@ -53,9 +61,9 @@ export async function downloadFile(
   { noticeId, attachment, toPath }: { noticeId: string; attachment: Attachment; toPath: string },
   caller: Partial<TransferControls> = {},
 ): Promise<void> {
-  const { apiUrl, files, transfers } = device();
-  const path = `${PARTIAL_DOWNLOADS}/${randomUUID()}`;
-  const request = { url: apiUrl + attachment.url, headers: authHeaders(), path };
+  const { files, transfers } = device();
+  const path = newScratchPath();
+  const request = { ...fileRequest(attachment), path };
   const explain = () => explainFailedDownload(noticeId, attachment);
 
   try {

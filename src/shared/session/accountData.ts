@@ -1,4 +1,6 @@
+import { Image } from 'expo-image';
 import { dismissDialogs } from '../../store/dialog';
+import { cancelHandOvers } from '../../store/handOvers';
 import { closeMenu } from '../../store/menu';
 import { useToldStore } from '../../store/told';
 import { queryClient } from '../api/queryClient';
@@ -35,6 +37,8 @@ export async function eraseAccountData(userId: string): Promise<void> {
 export async function forgetDepartmentData(): Promise<void> {
   closeMenu();
   dismissDialogs();
+  cancelHandOvers();
   queryClient.removeQueries();
   await closeCache();
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

@@ -27,6 +27,8 @@ export const colors = {
   line: '#E7E4DE',
   fieldLine: '#8E918F',
   scrim: 'rgba(21, 32, 43, 0.55)',
+  /** Behind white words that lie over a picture or a page. */
+  tag: 'rgba(21, 32, 43, 0.82)',
   /** Behind the camera and the full-screen viewers. */
   night: '#10151B',
   /** Buttons, outlines and tracks on the gradient or on `night`. */

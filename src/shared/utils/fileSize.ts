@@ -9,3 +9,8 @@ export function formatSize(bytes: number): string {
   const megabytes = bytes / MB;
   return t('common.size.mb', { size: megabytes.toFixed(megabytes < 10 ? 1 : 0) });
 }
+
+/** "1.3 MB of 2.0 MB" */
+export function formatProgress(fraction: number, bytes: number): string {
+  return t('attachment.progress', { done: formatSize(fraction * bytes), size: formatSize(bytes) });
+}

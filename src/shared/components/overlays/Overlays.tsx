@@ -5,6 +5,8 @@ import { useMenuStore } from '../../../store/menu';
 import { useToastStore } from '../../../store/toast';
 import { ActionMenu } from './ActionMenu';
 import { DialogCard } from './DialogCard';
+import { Dock } from './Dock';
+import { DownloadBars } from './DownloadBars';
 import { TapShield } from './TapShield';
 import { ToastBar } from './ToastBar';
 
@@ -24,7 +26,10 @@ export function Overlays({ children }: { children: ReactNode }) {
         {children}
       </View>
       {dialog && <DialogCard dialog={dialog} />}
-      {toast && <ToastBar toast={toast} />}
+      <Dock>
+        <DownloadBars />
+        {toast && <ToastBar toast={toast} />}
+      </Dock>
       {menu && !dialog && <ActionMenu menu={menu} />}
       <TapShield after={dialog ?? menu} />
     </>

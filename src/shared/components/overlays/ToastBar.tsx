@@ -1,7 +1,5 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, type Toast } from '../../../store/toast';
 import { colors, radius, shadows, spacing } from '../../theme';
 import { Text } from '../Text';
@@ -9,12 +7,8 @@ import { TextLink } from '../TextLink';
 
 const READING_TIME_MS = 4_000;
 const ACTING_TIME_MS = 8_000;
-/** High enough to clear the tab bar or a footer. */
-const LIFT = 112;
 
 export function ToastBar({ toast }: { toast: Toast }) {
-  const { bottom } = useSafeAreaInsets();
-
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, toast.action ? ACTING_TIME_MS : READING_TIME_MS);
@@ -27,29 +21,18 @@ export function ToastBar({ toast }: { toast: Toast }) {
   }
 
   return (
-    <KeyboardStickyView
-      offset={{ opened: bottom }}
-      style={[styles.place, { bottom: bottom + LIFT }]}
-    >
-      <View role="status" style={styles.toast}>
-        <Text variant="detailStrong" color={colors.white} style={styles.message}>
-          {toast.message}
-        </Text>
-        {toast.action && (
-          <TextLink label={toast.action.label} color={colors.actionOnDark} onPress={act} />
-        )}
-      </View>
-    </KeyboardStickyView>
+    <View role="status" style={styles.toast}>
+      <Text variant="detailStrong" color={colors.white} style={styles.message}>
+        {toast.message}
+      </Text>
+      {toast.action && (
+        <TextLink label={toast.action.label} color={colors.actionOnDark} onPress={act} />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  place: {
-    position: 'absolute',
-    left: spacing.page,
-    right: spacing.page,
-    pointerEvents: 'box-none',
-  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

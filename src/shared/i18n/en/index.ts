@@ -1,3 +1,4 @@
+export { attachment } from './attachment';
 export { board } from './board';
 export { comments } from './comments';
 export { common } from './common';
