@@ -4,12 +4,14 @@ import { useInvitationOffers } from '../features/department/invitations/useInvit
 import { useFollowJoinLink, useKeepJoinLinks } from '../features/department/join/joinLinks';
 import { useMembershipNews } from '../features/department/useMembershipNews';
 import { useAccountSync } from '../shared/hooks/useAccount';
+import { useLiveComments } from '../shared/hooks/useComments';
 import { useConnectionWatch } from '../shared/hooks/useConnectionWatch';
 import { useLiveDepartment } from '../shared/hooks/useDepartment';
 import { useQueueRunner } from '../shared/hooks/useQueue';
 import { useClockTicks } from '../shared/hooks/useExpiry';
 import { useLiveInvitations } from '../shared/hooks/useInvitations';
 import { useLiveNotices } from '../shared/hooks/useLiveNotices';
+import { useLiveModeration } from '../shared/hooks/useModeration';
 import { useOfflineReading } from '../shared/hooks/useOfflineReading';
 import { usePushDelivery, usePushTaps } from '../shared/hooks/usePushes';
 import { usePushOffer } from '../shared/hooks/usePushPermission';
@@ -37,6 +39,7 @@ export function MemberServices() {
   useClockTicks();
   useLiveDepartment();
   useLiveNotices();
+  useLiveComments();
   useOfflineReading();
   usePushOffer();
   usePushTaps();
@@ -46,5 +49,6 @@ export function MemberServices() {
 
 export function StaffServices() {
   useFirstCodes();
+  useLiveModeration();
   return null;
 }

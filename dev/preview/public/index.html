@@ -23,6 +23,10 @@
         scrollbar-width: none;
         -webkit-tap-highlight-color: transparent;
       }
+      /* A phone's multi-line field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* A webcam is shown mirrored, and a phone's back camera is not. */
       video {
         transform: none !important;

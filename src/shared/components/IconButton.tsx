@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius, sizes, type IconName } from '../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -18,6 +18,8 @@ interface Props {
   onPress(): void;
   /** `glass` is for headers and dark screens. */
   variant?: keyof typeof looks;
+  /** Shows a spinner and ignores taps. */
+  busy?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   /** A `CountBadge`. */
@@ -29,6 +31,7 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
+  busy,
   disabled,
   style,
   children,
@@ -39,10 +42,15 @@ export function IconButton({
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      disabled={disabled}
+      disabled={disabled || busy}
+      aria-busy={busy}
       style={[styles.button, { backgroundColor }, disabled && styles.disabled, style]}
     >
-      <Icon name={icon} size={22} color={color} />
+      {busy ? (
+        <ActivityIndicator color={color} aria-hidden />
+      ) : (
+        <Icon name={icon} size={22} color={color} />
+      )}
       {children}
     </Touchable>
   );

@@ -1,19 +1,16 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, type ListRenderItem, type ViewStyle } from 'react-native';
 import { colors } from '../theme';
-import { messageOf } from '../utils/errors';
-import { Banner } from './Banner';
 import { ErrorState } from './ErrorState';
+import { RetryBanner } from './RetryBanner';
 import { usePageStyle } from './Screen';
 import { Skeleton } from './Skeleton';
-import { TextLink } from './TextLink';
 
 interface Paging {
   isLoading: boolean;
   error: Error | null;
-  loadMore(): void;
+  loadMore?(): void;
   retry(): void;
   refresh(): Promise<unknown>;
 }
@@ -24,7 +21,7 @@ interface Props<Item> {
   list: Paging;
   header?: ReactElement | null;
   /** Shown when the list has loaded and holds nothing. */
-  empty: ReactElement;
+  empty?: ReactElement;
   contentStyle?: ViewStyle;
   testID: string;
 }
@@ -75,20 +72,13 @@ export function PagedList<Item extends { id: string }>({
   );
 }
 
-function NoCards({ list, empty }: { list: Paging; empty: ReactElement }) {
+function NoCards({ list, empty }: { list: Paging; empty?: ReactElement }) {
   if (list.isLoading) return <Skeleton />;
   if (list.error) return <ErrorState error={list.error} onRetry={list.retry} />;
   return empty;
 }
 
 function AfterCards({ list }: { list: Paging }) {
-  const { t } = useTranslation();
-
   if (list.isLoading) return <Skeleton cards={1} />;
-  if (!list.error) return null;
-  return (
-    <Banner icon="error" tone="red" message={messageOf(list.error)}>
-      <TextLink label={t('common.retry')} color={colors.danger} onPress={list.retry} />
-    </Banner>
-  );
+  return list.error && <RetryBanner error={list.error} onRetry={list.retry} />;
 }

@@ -1,12 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { radius, spacing, tones } from '../theme';
 import { Card } from './Card';
 
-/** Grey cards that stand in for a list while it loads. */
-export function Skeleton({ cards = 3 }: { cards?: number }) {
+function Pulse({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
 
@@ -21,17 +20,43 @@ export function Skeleton({ cards = 3 }: { cards?: number }) {
       aria-label={t('common.loading')}
       style={[styles.list, { opacity }]}
     >
+      {children}
+    </Animated.View>
+  );
+}
+
+function Bars() {
+  return (
+    <>
+      <View style={styles.byline}>
+        <View style={[styles.bar, styles.avatar]} />
+        <View style={[styles.bar, styles.short]} />
+      </View>
+      <View style={styles.bar} />
+      <View style={[styles.bar, styles.medium]} />
+    </>
+  );
+}
+
+/** Grey cards that stand in for a list while it loads. */
+export function Skeleton({ cards = 3 }: { cards?: number }) {
+  return (
+    <Pulse>
       {Array.from({ length: cards }, (_, index) => (
         <Card key={index} style={styles.list}>
-          <View style={styles.byline}>
-            <View style={[styles.bar, styles.avatar]} />
-            <View style={[styles.bar, styles.short]} />
-          </View>
-          <View style={styles.bar} />
-          <View style={[styles.bar, styles.medium]} />
+          <Bars />
         </Card>
       ))}
-    </Animated.View>
+    </Pulse>
+  );
+}
+
+/** For a list inside a card. */
+export function SkeletonRow() {
+  return (
+    <Pulse>
+      <Bars />
+    </Pulse>
   );
 }
 

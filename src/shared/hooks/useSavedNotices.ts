@@ -8,7 +8,7 @@ import { byCursor } from './noticeQueries';
 
 const SAVED = 'savedNotices';
 
-function useCacheRead(isWanted: boolean) {
+export function useCacheRead(isWanted: boolean) {
   const isOpen = useIsCacheOpen();
   return { enabled: isOpen && isWanted, staleTime: Infinity, gcTime: 0 };
 }

@@ -9,6 +9,7 @@ export const comments = {
   notSaved: 'Comments will load once you reconnect.',
   field: 'Add a comment',
   send: 'Send comment',
+  offline: "You're offline. Reconnect to react or comment.",
   off: 'Comments are off',
   offForStudents: 'Comments are off for students. Staff can still reply.',
 } as const;

@@ -1,7 +1,8 @@
 export const moderation = {
   offline: "You're offline. What you change will send once you reconnect.",
-  reported: 'Reported',
-  reportedCount: 'Reported · {{count}}',
+  reported_zero: 'Reported comments',
+  reported_one: '{{count}} reported comment',
+  reported_other: '{{count}} reported comments',
   noReports: 'No reports are waiting',
   noReportsHint: 'Comments that students report appear here.',
   moreReports_one: '{{count}} more appears as you clear these.',
@@ -16,6 +17,6 @@ export const moderation = {
   switches: 'Who can comment',
   switchOn: 'Comments are on',
   latest: 'Latest comments',
-  noLatest: 'No other comments',
-  noLatestHint: 'New ones appear here as they are written.',
+  noLatest: 'Nothing new',
+  noLatestHint: 'Comments appear here as they are written.',
 } as const;

@@ -13,6 +13,12 @@ export const notice = {
     download_one: '{{count}} download',
     download_other: '{{count}} downloads',
   },
+  reactions: {
+    '👍': 'Thumbs up, {{count}}',
+    '❤️': 'Heart, {{count}}',
+    '😮': 'Surprised, {{count}}',
+    '✅': 'Noted, {{count}}',
+  },
   seenBy_one: 'Seen by {{count}} student',
   seenBy_other: 'Seen by {{count}} students',
   seenByOf_one: 'Seen by {{seen}} of {{count}} student',
