@@ -7,6 +7,7 @@ import type { Device } from '../../../src/shared/device';
 import type { IncomingShare } from '../../../src/shared/device/sharing';
 import { createFakePush } from '../../standIns/fakePush';
 import { createInbox } from '../../standIns/inbox';
+import { databaseOn } from './database';
 import { createStorage } from './files';
 import { blankPdfOf, PdfView } from './media';
 import { createTransfers } from './transfers';
@@ -29,11 +30,7 @@ export function createTestPhone(apiUrl: string) {
     },
     files,
     transfers: createTransfers(files),
-    database: {
-      exec: async (sql) => sqlite.exec(sql),
-      run: async (sql, values) => void sqlite.run(sql, values),
-      all: async (sql, values) => sqlite.all(sql, values),
-    },
+    database: databaseOn(sqlite),
     printer: {
       toPdf: jest.fn(async (html, paper) => temporaryFile(await blankPdfOf(html, paper))),
       print: jest.fn(async () => {}),

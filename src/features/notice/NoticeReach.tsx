@@ -18,8 +18,14 @@ export function NoticeReach({ notice }: { notice: Notice }) {
   return (
     <View style={styles.reach}>
       <Figure icon="view" text={views} />
-      <Figure icon="download" text={t('notice.counts.download', { count: notice.downloadCount })} />
-      {!notice.attachment && <SavedMark noticeId={notice.id} />}
+      {notice.attachment ? (
+        <Figure
+          icon="download"
+          text={t('notice.counts.download', { count: notice.downloadCount })}
+        />
+      ) : (
+        <SavedMark noticeId={notice.id} />
+      )}
     </View>
   );
 }

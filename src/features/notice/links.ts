@@ -2,7 +2,7 @@ import { tokenize } from 'linkifyjs';
 
 const WEB_OR_MAIL = /^(https?|mailto):/i;
 /** "B.Tech" and "notes.zip" are valid domains too, so a bare name needs "www." or a path. */
-const MEANT_AS_LINK = /^www\.|@|:\/\/|^[a-z\d.-]{5,}\/./;
+const MEANT_AS_LINK = /^www\.|@|:\/\/|^[^./]{2,}\.[^/]+\/./i;
 
 /** Splits a text into plain runs and links to the web or to an email address. */
 export function splitAtLinks(text: string): { text: string; href?: string }[] {

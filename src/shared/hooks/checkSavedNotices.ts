@@ -1,7 +1,6 @@
 import type { Notice, NoticePage } from '@pinweek/contract';
-import { useCacheIndex } from '../../store/cacheIndex';
 import { queryClient } from '../api/queryClient';
-import { changeSavedNotice, retryFile } from '../offline/cache';
+import { changeSavedNotice, readIndex, retryFile } from '../offline/cache';
 import { fetchNotices } from '../services/notices';
 import { findNotice, noticeListQuery } from './noticeQueries';
 
@@ -20,7 +19,8 @@ async function refreshSavedCopy(fetched: Notice): Promise<void> {
  * back as far as the oldest saved notice, and asks by id only about those that it did not meet.
  */
 export async function checkSavedNotices(signal: AbortSignal): Promise<void> {
-  let unmet = useCacheIndex.getState().notices;
+  let unmet = await readIndex();
+  if (unmet.length === 0) return;
 
   /** Resolves to the next page's cursor, if an unmet notice could be on it. */
   async function meet({ notices, nextCursor }: NoticePage) {

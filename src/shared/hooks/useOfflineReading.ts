@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useCacheIndex } from '../../store/cacheIndex';
+import { useIsCacheOpen } from '../../store/cacheIndex';
 import { useClockStore } from '../../store/clock';
 import { forgetExpired, openCache, savedNoticesChanged } from '../offline/cache';
 import { sendEngagements } from '../offline/engagement';
@@ -13,7 +13,6 @@ import { useUser } from './useUser';
 /** Keeps the phone's cache open and true, and sends the views and downloads that were made offline. */
 export function useOfflineReading(): void {
   const { id, role, departmentId, space } = useUser();
-  const hasSavedNotices = useCacheIndex(({ notices }) => notices.length > 0);
 
   useEffect(() => {
     void openCache({ id, role, departmentId, space });
@@ -29,6 +28,6 @@ export function useOfflineReading(): void {
   useQuery({
     queryKey: [...NOTICES, 'savedCheck'],
     queryFn: ({ signal }) => checkSavedNotices(signal).then(() => null),
-    enabled: hasSavedNotices,
+    enabled: useIsCacheOpen(),
   });
 }

@@ -3,7 +3,7 @@ export const board = {
   pendingSync: 'Pending sync',
   qrCodes: 'QR codes',
   newNotice: 'New notice',
-  offline: "You're offline. Notices that you opened are still here.",
+  offline: "You're offline. Opened notices still work.",
   empty: {
     title: 'No notices in the last 7 days',
     student: 'New notices appear here as soon as staff post them.',

@@ -1,7 +1,7 @@
 export const search = {
   field: 'Search notices',
   online: 'Searching the whole board',
-  offline: "You're offline. Searching the notices that you opened.",
+  offline: "You're offline. Searching opened notices.",
   tooLong: 'That is too long to search for',
   intro: {
     title: 'Find a notice',

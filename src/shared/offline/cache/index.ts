@@ -8,6 +8,7 @@ export {
   clearCache,
   forgetExpired,
   forgetNotice,
+  readIndex,
   readSavedNotice,
   readSavedNotices,
   retryFile,

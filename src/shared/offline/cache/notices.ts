@@ -83,6 +83,11 @@ export async function clearCache(): Promise<void> {
   await onShelf((shelf) => evict(shelf, () => true));
 }
 
+/** The index, once the cache has opened and earlier writes have ended. */
+export async function readIndex(): Promise<IndexEntry[]> {
+  return (await onShelf(async () => useCacheIndex.getState().notices)) ?? [];
+}
+
 export function readSavedNotice(id: string): Promise<Notice | null> {
   return onShelf((shelf) => findSaved(shelf, id));
 }

@@ -1,0 +1,83 @@
+import fc from 'fast-check';
+import { madeUpBoard, madeUpNotice } from '../../../../dev/testing/notices';
+import '../../../../dev/testing/phone';
+import { searchCases, searchNotices } from '../../../../dev/testing/searchCases';
+import { device } from '../../device';
+import { isListedIn } from '../../utils/noticeLists';
+import { migrate } from './schema';
+import { deleteNotices, selectPage, upsertNotice } from './tables';
+
+async function shelfOf(notices) {
+  const shelf = { db: device().database, reader: 'mira' };
+  await migrate(shelf.db);
+  for (const notice of notices) await upsertNotice(shelf, notice);
+  return shelf;
+}
+
+async function titlesOn(shelf, query) {
+  const { notices } = await selectPage(shelf, query);
+  return notices.map(({ title }) => title);
+}
+
+test.each(searchCases)('$query finds $finds', async ({ query, finds }) => {
+  const shelf = await shelfOf(searchNotices.map(madeUpNotice));
+
+  const found = await titlesOn(shelf, { q: query });
+
+  expect(found.sort()).toEqual(finds);
+});
+
+test('an edited notice is found by its new words only', async () => {
+  const notice = madeUpNotice({ title: 'Lab moved' });
+  const shelf = await shelfOf([notice, { ...notice, title: 'Lab closed' }]);
+
+  expect(await titlesOn(shelf, { q: 'moved' })).toEqual([]);
+  expect(await titlesOn(shelf, { q: 'closed' })).toEqual(['Lab closed']);
+});
+
+test("a deleted notice's words leave the search index", async () => {
+  const notice = madeUpNotice();
+  const shelf = await shelfOf([notice]);
+
+  await deleteNotices(shelf, [notice.id]);
+
+  expect(await shelf.db.all(`SELECT rowid FROM notice_search('moved')`, [])).toEqual([]);
+});
+
+test("a space's list holds only its notices", async () => {
+  const shelf = await shelfOf([
+    madeUpNotice({ title: 'For UG' }),
+    madeUpNotice({ title: 'For PG and alumni', spaces: ['pg', 'alumni'] }),
+  ]);
+
+  expect(await titlesOn(shelf, { space: 'pg' })).toEqual(['For PG and alumni']);
+});
+
+test('pages follow each other, newest first', async () => {
+  const { notices } = madeUpBoard(70);
+  const shelf = await shelfOf(notices);
+
+  const first = await selectPage(shelf, { q: 'notice' });
+  const second = await selectPage(shelf, { q: 'notice', cursor: first.nextCursor });
+
+  expect([...first.notices, ...second.notices]).toEqual(notices);
+  expect(second.nextCursor).toBeNull();
+});
+
+test('any query finds what a plain reading of the text finds', async () => {
+  const unit = fc.constantFrom(...'aAb"\'*%_-:^() ßé考😮', 'OR', 'NOT');
+  const titles = fc.sample(fc.string({ unit, minLength: 60, maxLength: 80 }), {
+    seed: 7,
+    numRuns: 40,
+  });
+  const notices = titles.map((title, minutesOld) => madeUpNotice({ title, minutesOld }));
+  const shelf = await shelfOf(notices);
+
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit, maxLength: 5 }), async (q) => {
+      const expected = notices.filter(isListedIn({ q })).map(({ title }) => title);
+      expect(await titlesOn(shelf, { q })).toEqual(expected);
+    }),
+    { seed: 7, numRuns: 300 },
+  );
+});
