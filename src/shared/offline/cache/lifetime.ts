@@ -2,7 +2,7 @@ import type { Actor } from '@pinweek/contract';
 import { useCacheIndex } from '../../../store/cacheIndex';
 import { indexFilesOnDisk, removeStrayFiles } from './files';
 import { clearCache, forgetExpired } from './notices';
-import { migrate } from './schema';
+import { setUpDatabase } from './schema';
 import { onShelf } from './shelf';
 import { deleteOtherReaders, selectIndex } from './tables';
 
@@ -12,7 +12,7 @@ export async function openCache({ id, departmentId, space }: Actor): Promise<voi
 
   await onShelf(async (shelf) => {
     await indexFilesOnDisk();
-    await migrate(shelf.db);
+    await setUpDatabase(shelf.db);
     useCacheIndex.setState({ notices: await selectIndex(shelf) });
     await removeStrayFiles();
     await deleteOtherReaders(shelf);

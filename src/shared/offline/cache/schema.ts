@@ -41,7 +41,15 @@ const MIGRATIONS = [
    END;`,
 ];
 
-export async function migrate(db: Database): Promise<void> {
+/** In KiB. A search for one or two letters reads every notice, and is slow if it must go to disk. */
+const PAGE_CACHE_SIZE = 16 * 1024;
+
+export async function setUpDatabase(db: Database): Promise<void> {
+  await db.exec(`PRAGMA cache_size = -${PAGE_CACHE_SIZE}; PRAGMA secure_delete = ON;`);
+  await migrate(db);
+}
+
+async function migrate(db: Database): Promise<void> {
   const [stored] = await db.all<{ user_version: number }>('PRAGMA user_version', []);
   const steps = MIGRATIONS.slice(stored?.user_version);
   if (steps.length === 0) return;

@@ -4,12 +4,12 @@ import '../../../../dev/testing/phone';
 import { searchCases, searchNotices } from '../../../../dev/testing/searchCases';
 import { device } from '../../device';
 import { isListedIn } from '../../utils/noticeLists';
-import { migrate } from './schema';
+import { setUpDatabase } from './schema';
 import { deleteNotices, selectPage, upsertNotice } from './tables';
 
 async function shelfOf(notices) {
   const shelf = { db: device().database, reader: 'mira' };
-  await migrate(shelf.db);
+  await setUpDatabase(shelf.db);
   for (const notice of notices) await upsertNotice(shelf, notice);
   return shelf;
 }

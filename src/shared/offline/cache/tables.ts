@@ -78,11 +78,17 @@ export async function selectNotice({ db, reader }: Shelf, id: string): Promise<N
 const TRIGRAM_LENGTH = 3;
 const asPhrase = (term: string) => `"${term.replaceAll('"', '""')}"`;
 
-/** The index knows nothing shorter than a trigram, so a term like "pg" is looked for in the text. */
-function conditionFor(term: string) {
-  return [...term].length < TRIGRAM_LENGTH
-    ? { sql: 'AND instr(search_text, ?) > 0', value: term }
-    : { sql: 'AND key IN (SELECT rowid FROM notice_search(?))', value: asPhrase(term) };
+/**
+ * The index narrows the search by the longest term, which is likely the rarest. The others are
+ * looked for in the text, as is a term like "pg" that is too short for the index.
+ */
+function conditionsFor(query: string) {
+  const terms = searchTerms(query).sort((a, b) => b.length - a.length);
+  return terms.map((term, rank) =>
+    rank === 0 && [...term].length >= TRIGRAM_LENGTH
+      ? { sql: 'AND key IN (SELECT rowid FROM notice_search(?))', value: asPhrase(term) }
+      : { sql: 'AND instr(search_text, ?) > 0', value: term },
+  );
 }
 
 /** Answers as `GET /notices` does. */
@@ -90,7 +96,7 @@ export async function selectPage(
   { db, reader }: Shelf,
   { space, q = '', cursor }: NoticeListQuery,
 ): Promise<NoticePage> {
-  const conditions = searchTerms(q).map(conditionFor);
+  const conditions = conditionsFor(q);
   const rows = await db.all<{ notice: string }>(
     `SELECT notice
      FROM notices INDEXED BY notices_in_order
