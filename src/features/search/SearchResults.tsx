@@ -11,6 +11,7 @@ export function SearchResults({ query }: { query: string }) {
 
   return (
     <NoticeList
+      key={query}
       list={results}
       query={query}
       empty={

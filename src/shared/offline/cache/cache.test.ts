@@ -15,6 +15,7 @@ import {
   readIndex,
   readSavedComments,
   readSavedNotice,
+  readSavedNotices,
   saveComments,
   saveNotice,
 } from '.';
@@ -80,6 +81,17 @@ test('a notice that goes during its download leaves no file', async () => {
 
   expect(await cachedFilePath(notice)).toBeNull();
   expect(await savedFiles()).toEqual([]);
+});
+
+test('a notice that has gone is not listed, even if a full disk kept its row', async () => {
+  const { notice } = await cacheAndNotice();
+  await saveWhole(notice);
+  jest.spyOn(device().database, 'run').mockRejectedValue(new Error('database or disk is full'));
+  device().reportError.mockImplementation();
+
+  await forgetNotice(notice.id);
+
+  expect(await readSavedNotices({})).toMatchObject({ notices: [] });
 });
 
 test('a closed cache takes nothing in', async () => {

@@ -65,9 +65,9 @@ async function evict(shelf: Shelf, isDue: (entry: IndexEntry) => boolean): Promi
   if (ids.length === 0) return;
 
   useCacheIndex.setState({ notices: notices.filter((entry) => !isDue(entry)) });
+  savedNoticesChanged.emit();
   await removeStrayFiles();
   await deleteNotices(shelf, ids);
-  savedNoticesChanged.emit();
 }
 
 export async function forgetNotice(noticeId: string): Promise<void> {
@@ -94,5 +94,7 @@ export function readSavedNotice(id: string): Promise<Notice | null> {
 
 export async function readSavedNotices(query: NoticeListQuery): Promise<NoticePage> {
   const page = await onShelf((shelf) => selectPage(shelf, query));
-  return page ?? { notices: [], nextCursor: null };
+  if (!page) return { notices: [], nextCursor: null };
+  // A row that could not be deleted is no longer in the index.
+  return { ...page, notices: page.notices.filter(({ id }) => findEntry(id)) };
 }
