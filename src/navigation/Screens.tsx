@@ -24,6 +24,9 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 /** A swipe pans what is zoomed, and must not go back. */
 const viewerOptions = { animation: 'fade', gestureEnabled: false } as const;
+/** The scanner brings Skia with it, so it is loaded when first opened and not at start-up. */
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- getComponent cannot wait for an import()
+const loadScanner = () => require('../features/scanner/ScannerScreen').ScannerScreen;
 
 /** The screens that a user can reach. The first is where they start. */
 function screensFor(user?: User) {
@@ -76,6 +79,7 @@ function staffScreens() {
   return (
     <>
       <Stack.Screen name="Compose" component={ComposeScreen} getId={composeScreenId} />
+      <Stack.Screen name="Scanner" getComponent={loadScanner} />
       <Stack.Screen name="PendingSync" component={PendingSyncScreen} />
       <Stack.Screen name="QrCodes" component={QrCodesScreen} />
       <Stack.Screen name="QrCode" component={QrCodeScreen} options={{ animation: 'fade' }} />

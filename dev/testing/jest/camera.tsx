@@ -1,5 +1,6 @@
 /** A camera that sees nothing. A test fires its events at the view with the test id "camera". */
 import { createPermissionHook, PermissionStatus } from 'expo';
+import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 const answers = {
@@ -16,11 +17,18 @@ export function setCameraAccess(answer: keyof typeof answers) {
 
 const readPermission = async () => ({ ...permission, expires: 'never' as const });
 
+export const takePictureAsync = jest.fn();
+
+function CameraView({ ref, ...props }) {
+  useImperativeHandle(ref, () => ({ takePictureAsync }), []);
+  return <View testID="camera" {...props} />;
+}
+
 export const camera = {
   PermissionStatus,
   useCameraPermissions: createPermissionHook({
     getMethod: readPermission,
     requestMethod: readPermission,
   }),
-  CameraView: (props: object) => <View testID="camera" {...props} />,
+  CameraView,
 };

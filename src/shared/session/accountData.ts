@@ -8,6 +8,7 @@ import { draftStorage } from '../drafts/storage';
 import { closeCache } from '../offline/cache';
 import { unsentEngagements } from '../offline/engagement';
 import { queueStorage } from '../offline/queue/storage';
+import { scanStorage } from '../scan/storage';
 import { removePartialDownloads } from '../services/files';
 
 interface AccountStore {
@@ -17,7 +18,13 @@ interface AccountStore {
 }
 
 /** Saved stores that belong to one account. Sign-out keeps them on disk for its next sign-in. */
-const accountStores: AccountStore[] = [useToldStore, queueStorage, draftStorage, unsentEngagements];
+const accountStores: AccountStore[] = [
+  useToldStore,
+  queueStorage,
+  draftStorage,
+  scanStorage,
+  unsentEngagements,
+];
 
 export async function openAccountData(userId: string): Promise<void> {
   await Promise.all(accountStores.map((store) => store.open(userId)));

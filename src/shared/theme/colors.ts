@@ -15,6 +15,7 @@ export const colors = {
   muted: tones.grey.color,
   action: tones.green.color,
   actionOnDark: '#3DDC9F',
+  actionGlass: 'rgba(61, 220, 159, 0.4)',
   link: tones.blue.color,
   danger: tones.red.color,
   white: '#FFFFFF',
@@ -26,11 +27,14 @@ export const colors = {
   highlight: '#FBE2A7',
   line: '#E7E4DE',
   fieldLine: '#8E918F',
+  dashedLine: '#BDBAB3',
   scrim: 'rgba(21, 32, 43, 0.55)',
   /** Behind white words that lie over a picture or a page. */
   tag: 'rgba(21, 32, 43, 0.82)',
   /** Behind the camera and the full-screen viewers. */
   night: '#10151B',
+  /** Around a photo, above a `night` panel. */
+  dusk: '#252B33',
   /** Buttons, outlines and tracks on the gradient or on `night`. */
   glass: 'rgba(255, 255, 255, 0.16)',
   glassLine: 'rgba(255, 255, 255, 0.45)',

@@ -11,6 +11,7 @@ export { notice } from './notice';
 export { pendingSync } from './pendingSync';
 export { push } from './push';
 export { queue } from './queue';
+export { scanner } from './scanner';
 export { search } from './search';
 export { settings } from './settings';
 export { signIn } from './signIn';
