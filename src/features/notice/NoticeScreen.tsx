@@ -11,10 +11,10 @@ import { GoneNotice } from './GoneNotice';
 import { NoticeContent } from './NoticeContent';
 import { useOpening } from './useOpening';
 
-export function NoticeScreen({ route }: ScreenProps<'Notice'>) {
+export function NoticeScreen({ route, navigation }: ScreenProps<'Notice'>) {
   const { t } = useTranslation();
   const { notice, published, ...absence } = useNotice(route.params.noticeId);
-  const openMenu = useNoticeMenu();
+  const openMenu = useNoticeMenu(navigation.goBack);
   useOpening(published);
 
   return (

@@ -3,6 +3,7 @@ import { useConnectionStore } from '../../store/connection';
 import { confirm } from '../../store/dialog';
 import type { MenuItem } from '../../store/menu';
 import { showToast } from '../../store/toast';
+import { downloadAttachment, shareAttachment } from '../attachments/handOver';
 import { device } from '../device';
 import { t } from '../i18n';
 import {
@@ -15,9 +16,17 @@ import {
 } from '../offline/queue';
 import { copyItem } from './copyItem';
 
-type OpenCompose = (mode: 'edit' | 'postAgain') => void;
+/** The parts of the menu that need the screen it was opened from. */
+interface MenuScreen {
+  compose(mode: 'edit' | 'postAgain'): void;
+  onDeleted?(): void;
+}
 
 const textOf = ({ title, body }: Notice) => `${title}\n\n${body}`.trim();
+
+function share(notice: ShownNotice): Promise<void> {
+  return notice.attachment ? shareAttachment(notice) : device().sharing.shareText(textOf(notice));
+}
 
 async function switchComments({ id, title }: Notice, commentsEnabled: boolean): Promise<void> {
   const payload = { noticeId: id, noticeTitle: title, commentsEnabled };
@@ -25,7 +34,7 @@ async function switchComments({ id, title }: Notice, commentsEnabled: boolean): 
   showToast(t(commentsEnabled ? 'menu.notice.turnedOn' : 'menu.notice.turnedOff'));
 }
 
-async function confirmDelete({ id, title }: Notice): Promise<void> {
+async function confirmDelete({ id, title }: Notice, screen: MenuScreen): Promise<void> {
   const isSure = await confirm({
     icon: 'delete',
     tone: 'red',
@@ -36,6 +45,7 @@ async function confirmDelete({ id, title }: Notice): Promise<void> {
   if (!isSure) return;
   await enqueue({ type: 'deleteNotice', payload: { noticeId: id, noticeTitle: title } });
   showToast(t('menu.notice.deleted'));
+  screen.onDeleted?.();
 }
 
 async function retry(post: PendingAction): Promise<void> {
@@ -43,25 +53,25 @@ async function retry(post: PendingAction): Promise<void> {
   if (!useConnectionStore.getState().hasNetwork) showToast(t('menu.notice.sendsLater'));
 }
 
-function editItem(compose: OpenCompose): MenuItem {
+function editItem({ compose }: MenuScreen): MenuItem {
   return { icon: 'edit', tone: 'blue', label: t('common.edit'), onPress: () => compose('edit') };
 }
 
-function unsentItems(post: PendingAction, compose: OpenCompose): MenuItem[] {
+function unsentItems(post: PendingAction, screen: MenuScreen): MenuItem[] {
   // The post may have been tried since the menu opened, which changes the question.
   const discard = () => confirmDiscard(findAction(post.id) ?? post);
   return [
-    editItem(compose),
+    editItem(screen),
     { icon: 'retry', tone: 'green', label: t('common.retry'), onPress: () => retry(post) },
     { icon: 'delete', tone: 'red', label: t('common.discard'), onPress: discard },
   ];
 }
 
-export function noticeItems(user: Actor, notice: ShownNotice, compose: OpenCompose): MenuItem[] {
+export function noticeItems(user: Actor, notice: ShownNotice, screen: MenuScreen): MenuItem[] {
   if (notice.unsent) return unsentItems(notice.unsent, compose);
 
-  const items: Record<Exclude<NoticeAction, 'download'>, MenuItem> = {
-    edit: editItem(compose),
+  const items: Record<NoticeAction, MenuItem> = {
+    edit: editItem(screen),
     postAgain: {
       icon: 'postAgain',
       tone: 'blue',
@@ -79,17 +89,21 @@ export function noticeItems(user: Actor, notice: ShownNotice, compose: OpenCompo
     share: {
       icon: 'share',
       tone: 'grey',
-      label: t('menu.notice.shareText'),
-      onPress: () => device().sharing.shareText(textOf(notice)),
+      label: t(notice.attachment ? 'menu.notice.shareAttachment' : 'menu.notice.shareText'),
+      onPress: () => share(notice),
+    },
+    download: {
+      icon: 'download',
+      tone: 'grey',
+      label: t('menu.notice.download'),
+      onPress: () => downloadAttachment(notice),
     },
     delete: {
       icon: 'delete',
       tone: 'red',
       label: t('common.delete'),
-      onPress: () => confirmDelete(notice),
+      onPress: () => confirmDelete(notice, screen),
     },
   };
-  return noticeActions(user, notice)
-    .filter((action) => action !== 'download')
-    .map((action) => items[action]);
+  return noticeActions(user, notice).map((action) => items[action]);
 }

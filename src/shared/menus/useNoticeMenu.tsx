@@ -21,7 +21,7 @@ function factsAbout(notice: ShownNotice, user: Actor, department?: Department): 
 }
 
 /** Returns how to open a notice's menu. It seldom changes, so memoised cards can take it. */
-export function useNoticeMenu() {
+export function useNoticeMenu(onDeleted?: () => void) {
   const user = useUser();
   const navigation = useNavigation();
   const department = useDepartment().data;
@@ -31,12 +31,13 @@ export function useNoticeMenu() {
       const detail = factsAbout(notice, user, department).join(' · ');
       openMenu({
         head: <MenuHead title={notice.title} detail={detail} />,
-        items: noticeItems(user, notice, (mode) =>
-          navigation.navigate('Compose', { mode, notice }),
-        ),
+        items: noticeItems(user, notice, {
+          compose: (mode) => navigation.navigate('Compose', { mode, notice }),
+          onDeleted,
+        }),
         target: { noticeId: notice.id },
       });
     },
-    [user, navigation, department],
+    [user, navigation, department, onDeleted],
   );
 }

@@ -1,6 +1,6 @@
 import { canComment, type Notice } from '@pinweek/contract';
 import { useTranslation } from 'react-i18next';
-import { Banner, OfflineBanner } from '../../../shared/components/Banner';
+import { Banner } from '../../../shared/components/Banner';
 import { ErrorText } from '../../../shared/components/ErrorText';
 import { Footer } from '../../../shared/components/Footer';
 import { Text } from '../../../shared/components/Text';
@@ -46,11 +46,7 @@ export function CommentFooter({ notice, onSent }: { notice: Notice; onSent(): vo
           {t('comments.offForStudents')}
         </Text>
       )}
-      {draft.problem ? (
-        <ErrorText>{draft.problem}</ErrorText>
-      ) : (
-        <OfflineBanner message={t('comments.offline')} />
-      )}
+      <ErrorText>{draft.problem}</ErrorText>
       <CommentField draft={draft} />
     </Footer>
   );

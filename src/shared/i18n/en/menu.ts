@@ -39,7 +39,7 @@ export const menu = {
     deleted: 'Comment deleted',
   },
   closed: {
-    deleted: 'That notice was deleted.',
+    deleted: 'That notice was removed.',
     expired: 'That notice has expired.',
     retargeted: 'That notice was moved to another space.',
     posted: 'That notice has just been posted.',

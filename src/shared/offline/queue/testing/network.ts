@@ -74,6 +74,8 @@ export function holdCalls() {
 
   return {
     nextCall,
+    /** For a write that does not go through the queue. */
+    untilHeld: () => until(firstHeld),
     answer,
     answer503,
     deliver: () => settleNext(reachServer),

@@ -1,0 +1,31 @@
+import type { Locator } from '@playwright/test';
+import { expect, physics, test } from './support';
+
+/** The second tap goes to the same spot, whatever is there by then. */
+async function doubleTap(target: Locator) {
+  await target.dblclick({ delay: 30 });
+  await expect(target.page().getByTestId('tap-shield')).toBeHidden();
+}
+
+test('a double tap on ⋯ leaves the menu open', async ({ openPhone }) => {
+  const { staff } = await physics();
+  await staff.post({ title: 'Lab moved' });
+  const phone = await openPhone(staff);
+
+  await doubleTap(phone.getByRole('button', { name: 'Actions for Lab moved' }));
+  await phone.getByRole('menuitem', { name: 'Turn comments off' }).tap();
+
+  await expect(phone.getByText('Comments turned off')).toBeVisible();
+});
+
+test('a double tap on Delete does not answer its question', async ({ openPhone }) => {
+  const { staff } = await physics();
+  await staff.post({ title: 'Lab moved' });
+  const phone = await openPhone(staff);
+  await phone.getByRole('button', { name: 'Actions for Lab moved' }).tap();
+
+  await doubleTap(phone.getByRole('menuitem', { name: 'Delete' }));
+  await phone.getByRole('dialog').getByRole('button', { name: 'Cancel' }).tap();
+
+  expect(await staff.board()).toHaveLength(1);
+});
