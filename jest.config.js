@@ -8,10 +8,13 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+const IMAGE_CODE = '<rootDir>/src/features/scanner/(detection|imaging)/';
+
 const project = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch,
+  testPathIgnorePatterns: ['/node_modules/', IMAGE_CODE],
   testEnvironment: '<rootDir>/dev/testing/jest/environment.js',
   resolver: 'react-native-worklets/jest/resolver.js',
   transformIgnorePatterns: [
@@ -33,6 +36,17 @@ const project = (platform, testMatch) => ({
   ],
 });
 
+/** The scanner's image code needs only Skia, and is the same on both platforms. */
+const imageProject = {
+  ...project('ios', [`${IMAGE_CODE}*.test.ts`]),
+  displayName: 'image',
+  testPathIgnorePatterns: [],
+  setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
+  setupFilesAfterEnv: [],
+  // Looking a global up through Jest's sandbox makes pixel loops several times slower.
+  sandboxInjectedGlobals: ['Math'],
+};
+
 const ON_BOTH_PLATFORMS = ['<rootDir>/**/*.test.tsx', '<rootDir>/src/phone/**/*.test.ts'];
 const ON_ONE_PLATFORM = ['<rootDir>/(src|dev/testing)/**/*.test.ts', '<rootDir>/*.test.ts'];
 
@@ -43,5 +57,6 @@ module.exports = {
   projects: [
     project('ios', [...ON_BOTH_PLATFORMS, ...ON_ONE_PLATFORM]),
     project('android', ON_BOTH_PLATFORMS),
+    imageProject,
   ],
 };

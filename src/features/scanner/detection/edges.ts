@@ -29,12 +29,12 @@ export function findEdges({ width, height, values }: Plane): Edges {
       const downward = values[below]! - values[above]!;
       if (rightward * rightward + downward * downward < FAINTEST_EDGE * FAINTEST_EDGE) continue;
 
-      // Sobel's filter: adding the diagonals steadies the direction.
+      // Scharr's filter: adding the diagonals steadies the direction.
       const downRight = values[below + 1]! - values[above - 1]!;
       const downLeft = values[below - 1]! - values[above + 1]!;
-      const dx = 2 * rightward + downRight - downLeft;
-      const dy = 2 * downward + downRight + downLeft;
-      steps[pixel] = Math.sqrt(dx * dx + dy * dy) / 4;
+      const dx = 10 * rightward + 3 * (downRight - downLeft);
+      const dy = 10 * downward + 3 * (downRight + downLeft);
+      steps[pixel] = Math.sqrt(dx * dx + dy * dy) / 16;
       across[pixel] = dx * dx > dy * dy ? 1 : width;
       facing[pixel] = Math.atan2(dy, dx);
       sloping.push(pixel);

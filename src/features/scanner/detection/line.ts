@@ -1,4 +1,5 @@
 import type { Point } from './corners';
+import { mean } from './numbers';
 
 /** An endless line through a point, with the direction in which it runs as a unit step. */
 export type Line = Point & { dx: number; dy: number };
@@ -10,6 +11,15 @@ export function reversed({ x, y, dx, dy }: Line): Line {
 /** How far along the line the point lies. */
 export function along(line: Line, point: Point): number {
   return (point.x - line.x) * line.dx + (point.y - line.y) * line.dy;
+}
+
+/** How far to the right of the line the point lies. */
+export function offsetOf(line: Line, point: Point): number {
+  return (point.y - line.y) * line.dx - (point.x - line.x) * line.dy;
+}
+
+export function shifted(line: Line, offset: number): Line {
+  return { ...pointAt(line, 0, offset), dx: line.dx, dy: line.dy };
 }
 
 /** The point that lies `position` along the line and `offset` to its right. */
@@ -29,10 +39,10 @@ export function crossing(a: Line, b: Line): Point {
   return pointAt(a, ((b.x - a.x) * b.dy - (b.y - a.y) * b.dx) / rightTurn(a, b));
 }
 
-/** The line that passes closest to all the points (least squares). */
-export function fitLine(points: Point[]): Line {
-  const x = points.reduce((sum, point) => sum + point.x, 0) / points.length;
-  const y = points.reduce((sum, point) => sum + point.y, 0) / points.length;
+/** The line that passes closest to all the points (least squares), running the same way as `like`. */
+export function fitLine(points: Point[], like: Line): Line {
+  const x = mean(points.map((point) => point.x));
+  const y = mean(points.map((point) => point.y));
   let wide = 0;
   let slanted = 0;
   for (const point of points) {
@@ -42,5 +52,6 @@ export function fitLine(points: Point[]): Line {
     slanted += 2 * dx * dy;
   }
   const angle = Math.atan2(slanted, wide) / 2;
-  return { x, y, dx: Math.cos(angle), dy: Math.sin(angle) };
+  const line = { x, y, dx: Math.cos(angle), dy: Math.sin(angle) };
+  return line.dx * like.dx + line.dy * like.dy < 0 ? reversed(line) : line;
 }

@@ -1,8 +1,9 @@
 import type { Corners, Point, Size } from './corners';
 import { along, crossing, rightTurn } from './line';
-import { support, type Track } from './tracks';
+import { mean } from './numbers';
+import { countBetween, type Track } from './tracks';
 
-/** The stretch of a track between two corners. */
+/** The stretch of a track between two corners. `support` is the share of it that edges bear out. */
 export type Side = { track: Track; from: number; to: number; support: number };
 
 export type Outline = { corners: Corners; sides: Side[]; score: number };
@@ -15,43 +16,34 @@ const SHARPEST_CORNER = 0.75;
 /** How far outside the picture a corner may lie, in pixels. */
 const OVERHANG = 6;
 const SHORTEST_SIDE = 40;
-const LEAST_SUPPORT = 0.3;
+/** Paper is usually smooth-edged and brighter than what it lies on, so these count for less. */
+const DARKER_INSIDE = 0.7;
+const RAGGED = 0.5;
+const LEAST_SUPPORT = 0.35;
 /** A side adds to its outline's score only with more support than this. */
 const BREAK_EVEN = 0.55;
 
 /** Every way to drive clockwise round four tracks, with the best supported first. */
 export function findOutlines(tracks: Track[], size: Size): Outline[] {
   const turnsOff = new Map(tracks.map((track) => [track, findTurns(track, tracks, size)]));
-  const outlines: Outline[] = [];
+  const allTurns = [...turnsOff.values()].flat();
+  const reachable = (start: Turn) =>
+    turnsOff.get(start.onto)!.filter((end) => isLikely(sideBetween(start, end)));
+  const nextTurns = new Map(allTurns.map((turn) => [turn, reachable(turn)]));
 
-  for (const top of tracks.filter((track) => track.dx > 0.5)) {
-    for (const topRight of turnsOff.get(top)!) {
-      for (const bottomRight of turnsOff.get(topRight.onto)!) {
-        const right = sideBetween(topRight, bottomRight);
-        if (!right) continue;
-        for (const bottomLeft of turnsOff.get(bottomRight.onto)!) {
-          const bottom = sideBetween(bottomRight, bottomLeft);
-          if (!bottom) continue;
-          const topLeft = turnsOff.get(bottomLeft.onto)!.find((turn) => turn.onto === top);
-          if (!topLeft) continue;
-          const sides = [
-            sideBetween(topLeft, topRight),
-            right,
-            bottom,
-            sideBetween(bottomLeft, topLeft),
-          ];
-          if (sides.every((side) => side !== null) && sides.every((s) => s.track.dx <= top.dx)) {
-            outlines.push({
-              corners: [topLeft, topRight, bottomRight, bottomLeft],
-              sides,
-              score: scoreOf(sides),
-            });
+  const outlines: Outline[] = [];
+  for (const topLeft of allTurns.filter((turn) => turn.onto.dx > 0)) {
+    for (const topRight of nextTurns.get(topLeft)!) {
+      for (const bottomRight of nextTurns.get(topRight)!) {
+        for (const bottomLeft of nextTurns.get(bottomRight)!) {
+          if (nextTurns.get(bottomLeft)!.includes(topLeft)) {
+            outlines.push(toOutline(topLeft, topRight, bottomRight, bottomLeft));
           }
         }
       }
     }
   }
-  return outlines.sort((a, b) => b.score - a.score);
+  return outlines.filter(startsAtTop).sort((a, b) => b.score - a.score);
 }
 
 function findTurns(from: Track, tracks: Track[], { width, height }: Size): Turn[] {
@@ -61,15 +53,28 @@ function findTurns(from: Track, tracks: Track[], { width, height }: Size): Turn[
     .filter(({ x, y }) => Math.min(x, y, width - x, height - y) > -OVERHANG);
 }
 
-function sideBetween(start: Turn, end: Turn): Side | null {
+function sideBetween(start: Turn, end: Turn): Side {
   const track = start.onto;
-  const from = along(track, start);
-  const to = along(track, end);
-  if (to - from < SHORTEST_SIDE) return null;
-  const share = support(track, from, to);
-  return share < LEAST_SUPPORT ? null : { track, from, to, support: share };
+  const from = Math.round(along(track, start));
+  const to = Math.round(along(track, end));
+  const evidence =
+    countBetween(track.brighterInside, from, to) +
+    countBetween(track.darkerInside, from, to) * DARKER_INSIDE +
+    countBetween(track.ragged, from, to) * RAGGED;
+  return { track, from, to, support: evidence / (to - from) };
 }
 
-function scoreOf(sides: Side[]): number {
-  return sides.reduce((sum, side) => sum + (side.to - side.from) * (side.support - BREAK_EVEN), 0);
+function isLikely({ from, to, support }: Side): boolean {
+  return to - from >= SHORTEST_SIDE && support >= LEAST_SUPPORT;
+}
+
+function toOutline(a: Turn, b: Turn, c: Turn, d: Turn): Outline {
+  const sides = [sideBetween(a, b), sideBetween(b, c), sideBetween(c, d), sideBetween(d, a)];
+  const score = mean(sides.map(({ from, to, support }) => (to - from) * (support - BREAK_EVEN)));
+  return { corners: [a, b, c, d], sides, score };
+}
+
+/** The top is the side that runs most nearly to the right. */
+function startsAtTop({ sides }: Outline): boolean {
+  return sides.every(({ track }) => track.dx <= sides[0]!.track.dx);
 }

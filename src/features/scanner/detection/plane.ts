@@ -1,4 +1,5 @@
-import type { Size } from './corners';
+import type { Point, Size } from './corners';
+import { clamp } from './numbers';
 
 /** A small copy of a picture, row by row, with four bytes a pixel. */
 export type Thumbnail = Size & { rgba: Uint8Array };
@@ -16,6 +17,24 @@ export function toPlane(
     values[pixel] = toGrey(rgba[byte]!, rgba[byte + 1]!, rgba[byte + 2]!);
   }
   return { width, height, values };
+}
+
+export function isInView({ width, height }: Size, { x, y }: Point): boolean {
+  return x >= 0 && y >= 0 && x <= width - 1 && y <= height - 1;
+}
+
+export function valueAt(plane: Plane, point: Point): number {
+  return plane.values[nearestPixel(plane, point)]!;
+}
+
+/** Red, green and blue. */
+export function colourAt(thumbnail: Thumbnail, point: Point): Uint8Array {
+  const byte = nearestPixel(thumbnail, point) * 4;
+  return thumbnail.rgba.subarray(byte, byte + 3);
+}
+
+function nearestPixel({ width, height }: Size, { x, y }: Point): number {
+  return clamp(Math.round(y), 0, height - 1) * width + clamp(Math.round(x), 0, width - 1);
 }
 
 /**

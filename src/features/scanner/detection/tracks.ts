@@ -1,74 +1,130 @@
 import type { Point } from './corners';
 import type { Edges } from './edges';
-import { fitLine, reversed, type Line } from './line';
+import { fitLine, offsetOf, pointAt, reversed, type Line } from './line';
+import { mean } from './numbers';
 
-/** A line that could be a side of a page lying to its right, and where edges bear that out. */
+/** A running count of steps along a line. Its middle entry is at the line's own point. */
+type Tally = Uint16Array;
+
+/** A line that could be a side of a page lying to its right, and the edges found along it. */
 export type Track = Line & {
-  /** A running total of support along the line. Its middle entry is at the line's own point. */
-  totals: Float32Array;
+  brighterInside: Tally;
+  darkerInside: Tally;
+  /** Stark edges that point every which way: a spiral binding, or a torn side. */
+  ragged: Tally;
 };
 
 /** How far an edge may stray from its line, in pixels: paper is never quite flat. */
 const STRAY = 2;
-/** The cosine of the widest angle between an edge and a line that it supports. */
+const HALF_A_SIDE = 60;
+/** The cosine of the widest angle between an edge and a line that it follows. */
 const ALIGNED = 0.92;
-/** Paper is usually brighter than what it lies on, so the opposite counts for less. */
-const DARKER_INSIDE = 0.7;
+/** The sine of about five degrees. */
+const MOST_LEAN = 0.09;
+const STARK_CONTRAST = 24;
 
-/** Settles a rough line onto its edge, and returns a track for each side that a page could be on. */
-export function layTracks(rough: Line, edges: Edges): Track[] {
-  const { brightOnRight } = walk(rough, edges);
-  if (brightOnRight.length < 2) return [];
-  const line = fitLine(brightOnRight);
-  const { steps } = walk(line, edges);
-  const stepsBack = steps.map((step) => -step).reverse();
-  return [toTrack(line, steps), toTrack(reversed(line), stepsBack)];
+/** Settles rough lines onto their edges. Each gives two tracks: a page could lie on either side. */
+export function layTracks(roughLines: Line[], edges: Edges): Track[] {
+  const lines: Line[] = [];
+  for (const rough of roughLines) {
+    const { trail } = walk(rough, edges);
+    if (trail.length < 2) continue;
+    const line = fitLine(trail, rough);
+    if (!lines.some((other) => coincide(line, other))) lines.push(line);
+  }
+  return lines.flatMap((line) => {
+    const { brighterRight, brighterLeft, ragged, trail } = walk(line, edges);
+    if (cutsAcross(line, trail, edges)) return [];
+    return [
+      toTrack(line, brighterRight, brighterLeft, ragged),
+      toTrack(reversed(line), backwards(brighterLeft), backwards(brighterRight), backwards(ragged)),
+    ];
+  });
 }
 
-/** The share of the stretch between two positions that runs along an edge, from 0 to 1. */
-export function support({ totals }: Track, from: number, to: number): number {
-  const last = totals.length - 1;
-  const start = Math.max(Math.round(from + last / 2), 0);
-  const end = Math.min(Math.round(to + last / 2), last);
-  return end > start ? (totals[end]! - totals[start]!) / (to - from) : 0;
+/** How many of the steps between two positions on a track are in the tally. */
+export function countBetween(tally: Tally, from: number, to: number): number {
+  const middle = (tally.length - 1) / 2;
+  return tally[middle + to]! - tally[middle + from]!;
 }
 
-/** Notes the contrast of the edge at each step along a line: positive if brighter on the right. */
+/** Marks each step along a line with the kind of edge that is strongest there, if any. */
 function walk(line: Line, { width, height, contrast, facing }: Edges) {
-  const reach = Math.ceil(Math.hypot(width, height));
+  const reach = width + height;
   const right = Math.atan2(line.dx, -line.dy);
   const sideways = Math.abs(line.dx) > Math.abs(line.dy) ? width : 1;
-  const steps = new Float32Array(2 * reach + 1);
-  const brightOnRight: Point[] = [];
+  const brighterRight = new Uint16Array(2 * reach + 1);
+  const brighterLeft = new Uint16Array(2 * reach + 1);
+  const ragged = new Uint16Array(2 * reach + 1);
+  const trail: Point[] = [];
 
-  for (let position = -reach; position <= reach; position++) {
-    const x = line.x + position * line.dx;
-    const y = line.y + position * line.dy;
-    if (x < 0.5 || y < 0.5 || x >= width - 1.5 || y >= height - 1.5) continue;
+  for (let step = 0; step <= 2 * reach; step++) {
+    const x = line.x + (step - reach) * line.dx;
+    const y = line.y + (step - reach) * line.dy;
+    if (x < 0 || y < 0 || x > width - 1 || y > height - 1) continue;
 
     const centre = Math.round(y) * width + Math.round(x);
     let best = 0;
     let bestPixel = centre;
+    let starkest = 0;
     for (let stray = -STRAY; stray <= STRAY; stray++) {
       const pixel = centre + stray * sideways;
-      const step = contrast[pixel];
-      if (!step || step <= Math.abs(best)) continue;
+      const strength = contrast[pixel];
+      if (!strength) continue;
+      starkest = Math.max(starkest, strength);
       const alignment = Math.cos(facing[pixel]! - right);
-      if (Math.abs(alignment) < ALIGNED) continue;
-      best = Math.sign(alignment) * step;
+      if (Math.abs(alignment) < ALIGNED || strength <= Math.abs(best)) continue;
+      best = Math.sign(alignment) * strength;
       bestPixel = pixel;
     }
-    steps[position + reach] = best;
-    if (best > 0) brightOnRight.push({ x: bestPixel % width, y: Math.floor(bestPixel / width) });
+
+    if (best > 0) {
+      brighterRight[step] = 1;
+      trail.push({ x: bestPixel % width, y: Math.floor(bestPixel / width) });
+    } else if (best < 0) {
+      brighterLeft[step] = 1;
+    } else if (starkest > STARK_CONTRAST) {
+      ragged[step] = 1;
+    }
   }
-  return { steps, brightOnRight };
+  return { brighterRight, brighterLeft, ragged, trail };
 }
 
-function toTrack(line: Line, steps: Float32Array): Track {
-  let total = 0;
-  const totals = steps.map((step) => {
-    if (step !== 0) total += step > 0 ? 1 : DARKER_INSIDE;
-    return total;
+/** A line can gather edges by slanting across several parallel ones. Then they all lean one way. */
+function cutsAcross(line: Line, trail: Point[], { width, contrast, facing }: Edges): boolean {
+  const right = Math.atan2(line.dx, -line.dy);
+  const leans = trail.map(({ x, y }) => {
+    const pixel = y * width + x;
+    // Uneven light alone can tilt a faint edge.
+    const trust = Math.min(contrast[pixel]! / STARK_CONTRAST, 1);
+    return trust * Math.sin(facing[pixel]! - right);
   });
-  return { ...line, totals };
+  return Math.abs(mean(leans)) > MOST_LEAN;
+}
+
+function coincide(a: Line, b: Line): boolean {
+  return [-HALF_A_SIDE, HALF_A_SIDE].every((at) => Math.abs(offsetOf(b, pointAt(a, at))) < STRAY);
+}
+
+function toTrack(
+  line: Line,
+  brighter: Uint16Array,
+  darker: Uint16Array,
+  ragged: Uint16Array,
+): Track {
+  return {
+    ...line,
+    brighterInside: addUp(brighter),
+    darkerInside: addUp(darker),
+    ragged: addUp(ragged),
+  };
+}
+
+function backwards(marks: Uint16Array): Uint16Array {
+  return marks.slice().reverse();
+}
+
+function addUp(marks: Uint16Array): Tally {
+  let total = 0;
+  return marks.map((mark) => (total += mark));
 }

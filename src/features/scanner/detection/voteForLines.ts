@@ -1,7 +1,7 @@
 import type { Edges } from './edges';
 import type { Line } from './line';
 
-const LINE_COUNT = 32;
+const LINE_COUNT = 40;
 const ANGLES = 180;
 const ANGLE_STEP = (2 * Math.PI) / ANGLES;
 /** A pixel's direction is rough, so it also votes this many angle steps to either side. */

@@ -2,7 +2,7 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import { mapCorners, type Corners, type Size } from '../detection/corners';
 import { drawImage, imagePaint, resize, scaleSize, sizeOf } from './images';
-import { pageToPhoto, trueSize } from './perspective';
+import { pageToPhoto, trueSize } from '../detection/perspective';
 import type { Studio } from './studio';
 
 /** Skia has no mipmaps under perspective: shrinking further than this would drop thin strokes. */

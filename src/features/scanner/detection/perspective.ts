@@ -1,4 +1,4 @@
-import { distance, mapCorners, type Corners, type Size } from '../detection/corners';
+import { distance, mapCorners, type Corners, type Size } from './corners';
 
 /** A direction as the camera sees it. `depth` is how fast it leads away from the lens. */
 type Axis = { x: number; y: number; depth: number };
@@ -29,13 +29,19 @@ export function trueSize(corners: Corners, photo: Size): Size {
   const [a, b, c, d] = corners;
   const widest = Math.max(distance(a, b), distance(d, c));
   const tallest = Math.max(distance(a, d), distance(b, c));
-  const aspect = trueAspect(corners, photo);
+  const { aspect } = trueShape(corners, photo);
   const height = Math.max(tallest, widest / aspect);
   return { width: height * aspect, height };
 }
 
-/** Rebuilds the sheet in space for each likely zoom, and trusts the one with square corners. */
-function trueAspect(corners: Corners, { width, height }: Size): number {
+/**
+ * Rebuilds the sheet in space for each likely zoom, and trusts the one with the squarest corners.
+ * `skew` is the cosine of their angle: near 0 for anything that is really a rectangle.
+ */
+export function trueShape(
+  corners: Corners,
+  { width, height }: Size,
+): { aspect: number; skew: number } {
   const centred = mapCorners(corners, ({ x, y }) => ({ x: x - width / 2, y: y - height / 2 }));
   const { across, down } = axesOf(centred);
   const guesses = ZOOMS.map((zoom) => {
@@ -43,13 +49,14 @@ function trueAspect(corners: Corners, { width, height }: Size): number {
     const sheetWidth = Math.hypot(across.x, across.y, across.depth * focal);
     const sheetHeight = Math.hypot(down.x, down.y, down.depth * focal);
     const overlap = across.x * down.x + across.y * down.y + across.depth * down.depth * focal ** 2;
-    const skew = overlap / (sheetWidth * sheetHeight);
+    const skew = Math.abs(overlap) / (sheetWidth * sheetHeight);
     return {
       aspect: sheetWidth / sheetHeight,
+      skew,
       doubt: Math.hypot(skew, ZOOM_DOUBT * Math.log(zoom)),
     };
   });
-  return guesses.reduce((best, guess) => (guess.doubt < best.doubt ? guess : best)).aspect;
+  return guesses.reduce((best, guess) => (guess.doubt < best.doubt ? guess : best));
 }
 
 /** The sheet's top and left edges, from the projection of a unit square onto the corners. */

@@ -1,0 +1,63 @@
+import * as skia from '@shopify/react-native-skia';
+
+import { findPage } from '.';
+import { distance, isConvex, WHOLE_PHOTO } from '../detection/corners';
+import { overlap } from './testing/overlap';
+import { plainPhoto } from './testing/pictures';
+import { drawScene } from './testing/scenes';
+
+const UNSURE = { corners: WHOLE_PHOTO, sure: false };
+
+test.each([
+  'on a desk',
+  'among clutter',
+  'on a tiled floor',
+  'tilted',
+  'held in a hand',
+  'of coloured paper',
+  'on a pale desk',
+  'pinned to a board',
+  'under a shadow',
+  'with a bold frame',
+  'with a bold table',
+  'with a dark banner',
+  'with a dark letterhead',
+])('a sheet %s is found', (kind) => {
+  const { photo, corners } = drawScene(skia, kind, 1);
+
+  expect(overlap(findPage(photo).corners, corners)).toBeGreaterThan(0.95);
+});
+
+describe.each([1, 2, 3, 4, 5])('scene %i', (seed) => {
+  test.each(['running off the photo', 'filling the photo', 'missing from the photo'])(
+    'with the sheet %s, nothing is cropped',
+    (kind) => {
+      expect(findPage(drawScene(skia, kind, seed).photo)).toEqual(UNSURE);
+    },
+  );
+});
+
+test('a bold table on a sheet that runs off the photo is not taken for a spiral binding', () => {
+  expect(findPage(drawScene(skia, 'running off the photo', 252).photo)).toEqual(UNSURE);
+});
+
+test('the corners of a page that is found run clockwise from its top left', () => {
+  const scene = drawScene(skia, 'tilted', 3);
+
+  const { corners, sure } = findPage(scene.photo);
+
+  expect(sure).toBe(true);
+  expect(isConvex(corners)).toBe(true);
+  expect(distance(corners[0], scene.corners[0])).toBeLessThan(0.02);
+});
+
+test.each([
+  [1, 1],
+  [2400, 3],
+])('a photo of %i by %i pixels is kept whole', (width, height) => {
+  expect(findPage(plainPhoto({ width, height }, 'grey'))).toEqual(UNSURE);
+});
+
+test('bytes that are no picture are refused', () => {
+  expect(() => findPage(Uint8Array.of(1, 2, 3))).toThrow('could not be decoded');
+});
