@@ -5,7 +5,7 @@ import type { Phone } from './support/phone';
 const cards = (phone: Phone) => phone.getByRole('button').and(phone.getByTestId('notice-card'));
 const card = (phone: Phone, title: string) => cards(phone).filter({ hasText: title });
 const goBack = (phone: Phone) => phone.getByRole('button', { name: 'Back', exact: true }).tap();
-const heading = (phone: Phone) => phone.getByRole('heading', { name: 'Exam timetable' });
+const firstPdfPage = (phone: Phone) => phone.getByRole('img', { name: 'PDF page 1' });
 
 async function search(phone: Phone, query: string) {
   await phone.getByRole('tab', { name: 'Search' }).tap();
@@ -14,7 +14,7 @@ async function search(phone: Phone, query: string) {
 
 async function readTimetable(phone: Phone) {
   await card(phone, 'Exam timetable').tap();
-  await expect(heading(phone)).toBeVisible();
+  await expect(firstPdfPage(phone)).toBeVisible();
   await goBack(phone);
 }
 
@@ -58,7 +58,9 @@ test('7 days and 1 minute after posting, a notice is gone from the board, search
   await expect(phone.getByText('No notices on this phone')).toBeVisible();
 });
 
-test('in airplane mode, a search finds an opened notice', async ({ openPhone }) => {
+test('in airplane mode, a search finds an opened notice and its PDF opens', async ({
+  openPhone,
+}) => {
   const { staff, ug } = await physics();
   await staff.post({ title: 'Exam timetable', file: sample('timetable.pdf') });
   const phone = await openPhone(ug);
@@ -68,8 +70,10 @@ test('in airplane mode, a search finds an opened notice', async ({ openPhone }) 
 
   await search(phone, 'timetable');
   await card(phone, 'Exam timetable').tap();
+  await phone.getByRole('button', { name: 'Open timetable.pdf full screen' }).tap();
 
-  await expect(heading(phone)).toBeVisible();
+  await expect(phone.getByText(/^Page 1 of \d+$/)).toBeVisible();
+  await expect(firstPdfPage(phone)).toBeVisible();
 });
 
 test('a board of 500 scrolls to its end, and mounts only what is near the screen', async ({

@@ -42,7 +42,7 @@ export const NoticeCard = memo(function NoticeCard({ notice, query, onMenu }: Pr
         <Text variant="detailStrong" numberOfLines={1} style={styles.author}>
           {notice.authorName}
         </Text>
-        <Text variant="detail" color={colors.muted}>
+        <Text variant="detail" color={colors.muted} style={styles.age}>
           · <Age of={notice.createdAt} />
         </Text>
         {!isStaff && !notice.viewed && (

@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
     paddingRight: MENU_BUTTON_ROOM,
   },
   author: { flexShrink: 1, marginLeft: spacing.tight },
+  age: { flexShrink: 0 },
   unread: {
     width: 9,
     height: 9,
