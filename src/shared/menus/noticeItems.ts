@@ -68,7 +68,7 @@ function unsentItems(post: PendingAction, screen: MenuScreen): MenuItem[] {
 }
 
 export function noticeItems(user: Actor, notice: ShownNotice, screen: MenuScreen): MenuItem[] {
-  if (notice.unsent) return unsentItems(notice.unsent, compose);
+  if (notice.unsent) return unsentItems(notice.unsent, screen);
 
   const items: Record<NoticeAction, MenuItem> = {
     edit: editItem(screen),
@@ -77,7 +77,7 @@ export function noticeItems(user: Actor, notice: ShownNotice, screen: MenuScreen
       tone: 'blue',
       label: t('menu.notice.postAgain'),
       hint: t('menu.notice.postAgainHint'),
-      onPress: () => compose('postAgain'),
+      onPress: () => screen.compose('postAgain'),
     },
     switchComments: {
       icon: 'commentSwitch',
