@@ -3,6 +3,7 @@ export * from './attachment';
 export * from './comment';
 export * from './department';
 export * from './events';
+export * from './files';
 export * from './joinCode';
 export * from './limits';
 export * from './notice';

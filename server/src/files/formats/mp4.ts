@@ -1,8 +1,17 @@
-import { damagedFile } from '../refusals';
-import { blankBox, boxesIn, contentOf, pickBox, PLAYBACK_BOXES, type Box } from './mp4Boxes';
-import { sampleRanges, trackType } from './mp4Tracks';
+import {
+  BOX_HEADER_BYTES,
+  boxesIn,
+  pickBox,
+  PLAYBACK_BOXES,
+  readMp4Streams,
+  topLevelBoxes,
+  trackType,
+  type Box,
+  type Streams,
+} from '@pinweek/contract';
+import { sampleRanges } from './mp4Tracks';
 import type { PatchableFile } from './patchableFile';
-import { readSound, type Streams } from './streams';
+import { readSound } from './streams';
 
 /** Cameras and editors write a location into these. Free space may hold an older copy of them. */
 const METADATA_BOXES = ['udta', 'meta', 'uuid', 'XMP_', 'free', 'skip'];
@@ -11,34 +20,19 @@ const INNER_CONTAINER: Record<string, string> = { moov: 'trak', trak: 'mdia', md
 /** Tracks of sensor readings, where action cameras and some phones log their position. */
 const SENSOR_TRACKS = ['meta', 'camm'];
 
-const topLevelBoxes = (file: PatchableFile) => boxesIn(file, { contentStart: 0, end: file.size });
-
-function secondsIn(movieHeader: Buffer): number {
-  const has64BitTimes = movieHeader[0] === 1;
-  return has64BitTimes
-    ? Number(movieHeader.readBigInt64BE(24)) / movieHeader.readUInt32BE(20)
-    : movieHeader.readInt32BE(16) / movieHeader.readUInt32BE(12);
+/** The header of a recording that was written in fragments may not cover them. */
+export async function measureMp4(file: PatchableFile): Promise<Streams> {
+  const { isFragmented, ...streams } = await readMp4Streams(file);
+  const fragments = isFragmented ? await readSound(file, 'video/mp4') : null;
+  return { ...streams, seconds: Math.max(streams.seconds, fragments?.seconds ?? 0) };
 }
 
-export async function readMp4Streams(file: PatchableFile): Promise<Streams> {
-  const topLevel = await topLevelBoxes(file);
-  const movie = await boxesIn(file, pickBox(topLevel, 'moov'));
-  const tracks = movie.filter(({ type }) => type === 'trak');
-  const hasSamples = topLevel.some(({ type }) => type === 'mdat');
-  if (!hasSamples) throw damagedFile();
-
-  const types: string[] = [];
-  for (const track of tracks) types.push(await trackType(file, track));
-
-  const header = await contentOf(file, pickBox(movie, 'mvhd'));
-  // The header of a recording that was written in fragments may not cover them.
-  const isFragmented = topLevel.some(({ type }) => type === 'moof');
-  const fragments = isFragmented ? await readSound(file, 'video/mp4') : null;
-  return {
-    hasPicture: types.includes('vide'),
-    hasSound: types.includes('soun'),
-    seconds: Math.max(secondsIn(header), fragments?.seconds ?? 0),
-  };
+/** Turns a box into empty free space of the same size, so that no offset in the file moves. */
+function blankBox(file: PatchableFile, box: Box): Promise<void> {
+  const header = Buffer.alloc(BOX_HEADER_BYTES);
+  header.writeUInt32BE(box.end - box.start);
+  header.write('free', 4, 'latin1');
+  return file.blank(box, header);
 }
 
 async function blankSensorTrack(file: PatchableFile, track: Box) {

@@ -1,14 +1,7 @@
 import { createReadStream } from 'node:fs';
+import type { Streams } from '@pinweek/contract';
 import { parseStream } from 'music-metadata';
 import type { PatchableFile } from './patchableFile';
-
-/** What a recording holds. */
-export interface Streams {
-  hasPicture: boolean;
-  hasSound: boolean;
-  /** Missing when the recorder never wrote it down. */
-  seconds?: number;
-}
 
 /** Reads a recording's sound. One that cannot be decoded has none. */
 export async function readSound({ path, size }: PatchableFile, mimeType: string): Promise<Streams> {

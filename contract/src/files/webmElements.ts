@@ -1,8 +1,7 @@
 /** A WebM file is a tree of elements: an id and a size, both of variable length, then the content. */
-import { damagedFile } from '../refusals';
-import type { ByteRange, PatchableFile } from './patchableFile';
+import { damage, numbersIn, type ByteRange, type ReadableFile } from './readableFile';
 
-export const ID = {
+export const WEBM_ID = {
   segment: 0x18538067,
   info: 0x1549a966,
   nanosecondsPerTick: 0x2ad7b1,
@@ -18,12 +17,12 @@ export const ID = {
   attachments: 0x1941a469,
   void: 0xec,
 };
-const CONTAINERS = [ID.segment, ID.info, ID.tracks, ID.track, ID.cluster];
+const CONTAINERS = [WEBM_ID.segment, WEBM_ID.info, WEBM_ID.tracks, WEBM_ID.track, WEBM_ID.cluster];
 
+const MAX_ID_BYTES = 4;
 const MAX_HEADER_BYTES = 12;
-const FOUR_BYTE_SIZE = 0x10000000;
 
-export interface Element extends ByteRange {
+export interface WebmElement extends ByteRange {
   id: number;
   contentStart: number;
 }
@@ -31,12 +30,16 @@ export interface Element extends ByteRange {
 /** A number is one byte longer than its first byte has leading zeros. */
 export const lengthOfNumber = (firstByte: number) => Math.clz32(firstByte) - 24 + 1;
 
-async function readElement(file: PatchableFile, start: number): Promise<Element> {
+export const asInteger = (bytes: Uint8Array) =>
+  bytes.reduce((total, byte) => total * 256 + byte, 0);
+
+async function readElement(file: ReadableFile, start: number): Promise<WebmElement> {
   const header = await file.read(start, MAX_HEADER_BYTES);
-  const idLength = lengthOfNumber(header.readUInt8(0));
-  const sizeLength = lengthOfNumber(header.readUInt8(idLength));
+  const numbers = numbersIn(header);
+  const idLength = lengthOfNumber(numbers.getUint8(0));
+  const sizeLength = lengthOfNumber(numbers.getUint8(idLength));
   const firstByteMask = 0xff >> sizeLength;
-  const firstByte = header.readUInt8(idLength) & firstByteMask;
+  const firstByte = numbers.getUint8(idLength) & firstByteMask;
   const otherBytes = header.subarray(idLength + 1, idLength + sizeLength);
 
   const size = otherBytes.reduce((total, byte) => total * 256 + byte, firstByte);
@@ -44,25 +47,18 @@ async function readElement(file: PatchableFile, start: number): Promise<Element>
   const isOpenEnded = firstByte === firstByteMask && otherBytes.every((byte) => byte === 0xff);
   const contentStart = start + idLength + sizeLength;
   const end = isOpenEnded ? file.size : contentStart + size;
-  if (end > file.size) throw damagedFile();
-  return { id: header.readUIntBE(0, idLength), start, contentStart, end };
+  if (idLength > MAX_ID_BYTES || end > file.size) throw damage();
+  return { id: asInteger(header.subarray(0, idLength)), start, contentStart, end };
 }
 
 /** The recording's elements in file order, each container followed by what it holds. */
-export async function* elementsOf(file: PatchableFile): AsyncGenerator<Element> {
+export async function* elementsOf(file: ReadableFile): AsyncGenerator<WebmElement> {
   let position = 0;
   let end = file.size;
   while (position < end) {
     const element = await readElement(file, position);
     yield element;
-    if (element.id === ID.segment) end = element.end;
+    if (element.id === WEBM_ID.segment) end = element.end;
     position = CONTAINERS.includes(element.id) ? element.contentStart : element.end;
   }
-}
-
-/** Turns an element into a void one of the same size, so that no offset in the file moves. */
-export function blankElement(file: PatchableFile, element: Element): Promise<void> {
-  const header = Buffer.from([ID.void, 0, 0, 0, 0]);
-  header.writeUInt32BE(FOUR_BYTE_SIZE + element.end - element.start - header.length, 1);
-  return file.blank(element, header);
 }

@@ -1,8 +1,7 @@
 /** MP4, MOV and M4A files are trees of boxes: a size, a four-letter type, then the content. */
-import { damagedFile } from '../refusals';
-import type { ByteRange, PatchableFile } from './patchableFile';
+import { damage, lettersIn, numbersIn, type ByteRange, type ReadableFile } from './readableFile';
 
-const HEADER_BYTES = 8;
+export const BOX_HEADER_BYTES = 8;
 const LONG_HEADER_BYTES = 16;
 const SIZE_RUNS_TO_END = 0;
 const SIZE_IS_64_BIT = 1;
@@ -19,32 +18,32 @@ export interface Box extends ByteRange {
   contentStart: number;
 }
 
-async function readBox(file: PatchableFile, start: number, parentEnd: number): Promise<Box> {
+async function readBox(file: ReadableFile, start: number, parentEnd: number): Promise<Box> {
   const header = await file.read(start, LONG_HEADER_BYTES);
-  const size = header.readUInt32BE(0);
-  const type = header.toString('latin1', 4, 8);
-  const box = { type, start, contentStart: start + HEADER_BYTES, end: start + size };
+  const size = numbersIn(header).getUint32(0);
+  const type = lettersIn(header.subarray(4, 8));
+  const box = { type, start, contentStart: start + BOX_HEADER_BYTES, end: start + size };
 
   if (size === SIZE_RUNS_TO_END) box.end = parentEnd;
   if (size === SIZE_IS_64_BIT) {
     box.contentStart = start + LONG_HEADER_BYTES;
-    box.end = start + Number(header.readBigUInt64BE(HEADER_BYTES));
+    box.end = start + Number(numbersIn(header).getBigUint64(BOX_HEADER_BYTES));
   }
 
   if (box.contentStart <= box.end && box.end <= parentEnd) return box;
-  if (PLAYBACK_BOXES.includes(type)) throw damagedFile();
+  if (PLAYBACK_BOXES.includes(type)) throw damage();
   // Some cameras append data of their own that is no box. Players skip it like free space.
   return { ...box, type: 'free', end: parentEnd };
 }
 
 export async function boxesIn(
-  file: PatchableFile,
+  file: ReadableFile,
   parent: Pick<Box, 'contentStart' | 'end'>,
 ): Promise<Box[]> {
   const boxes: Box[] = [];
   let position = parent.contentStart;
-  while (position + HEADER_BYTES <= parent.end) {
-    if (boxes.length === MAX_BOXES) throw damagedFile();
+  while (position + BOX_HEADER_BYTES <= parent.end) {
+    if (boxes.length === MAX_BOXES) throw damage();
     const box = await readBox(file, position, parent.end);
     boxes.push(box);
     position = box.end;
@@ -53,7 +52,7 @@ export async function boxesIn(
 }
 
 /** Follows a path of box types that the format requires to be there. */
-export async function boxAt(file: PatchableFile, parent: Box, path: string[]): Promise<Box> {
+export async function boxAt(file: ReadableFile, parent: Box, path: string[]): Promise<Box> {
   let box = parent;
   for (const type of path) box = pickBox(await boxesIn(file, box), type);
   return box;
@@ -61,20 +60,12 @@ export async function boxAt(file: PatchableFile, parent: Box, path: string[]): P
 
 export function pickBox(boxes: Box[], ...types: string[]): Box {
   const box = boxes.find(({ type }) => types.includes(type));
-  if (!box) throw damagedFile();
+  if (!box) throw damage();
   return box;
 }
 
-export function contentOf(file: PatchableFile, box: Box): Promise<Buffer> {
+export function contentOf(file: ReadableFile, box: Box): Promise<Uint8Array> {
   const length = box.end - box.contentStart;
-  if (length > MAX_CONTENT_BYTES) throw damagedFile();
+  if (length > MAX_CONTENT_BYTES) throw damage();
   return file.read(box.contentStart, length);
-}
-
-/** Turns a box into empty free space of the same size, so that no offset in the file moves. */
-export function blankBox(file: PatchableFile, box: Box): Promise<void> {
-  const header = Buffer.alloc(HEADER_BYTES);
-  header.writeUInt32BE(box.end - box.start);
-  header.write('free', 4, 'latin1');
-  return file.blank(box, header);
 }
