@@ -2,6 +2,7 @@ import { isStaffMember, type User } from '@pinweek/contract';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ComposeScreen, composeScreenId } from '../features/compose/ComposeScreen';
+import { RecordScreen } from '../features/compose/recording/RecordScreen';
 import { QrCodeScreen } from '../features/department/codes/QrCodeScreen';
 import { QrCodesScreen } from '../features/department/codes/QrCodesScreen';
 import { CreateDepartmentScreen } from '../features/department/create/CreateDepartmentScreen';
@@ -79,6 +80,7 @@ function staffScreens() {
   return (
     <>
       <Stack.Screen name="Compose" component={ComposeScreen} getId={composeScreenId} />
+      <Stack.Screen name="Record" component={RecordScreen} />
       <Stack.Screen name="Scanner" getComponent={loadScanner} />
       <Stack.Screen name="PendingSync" component={PendingSyncScreen} />
       <Stack.Screen name="QrCodes" component={QrCodesScreen} />

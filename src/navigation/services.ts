@@ -1,4 +1,7 @@
 /** What runs behind the screens. Each component draws nothing, and lives as long as its name says. */
+import { useKeepShares } from '../features/compose/sharing/inbox';
+import { useShareIntake } from '../features/compose/sharing/useShareIntake';
+import { useInterruptedDrafts } from '../features/compose/useInterruptedDrafts';
 import { useFirstCodes } from '../features/department/create/useFirstCodes';
 import { useInvitationOffers } from '../features/department/invitations/useInvitationOffers';
 import { useFollowJoinLink, useKeepJoinLinks } from '../features/department/join/joinLinks';
@@ -22,6 +25,7 @@ export function AppServices() {
   useConnectionWatch();
   usePushDelivery();
   useKeepJoinLinks();
+  useKeepShares();
   return null;
 }
 
@@ -32,6 +36,7 @@ export function SignedInServices({ token }: { token: string }) {
   useLiveInvitations();
   useMembershipNews();
   useFollowJoinLink();
+  useShareIntake();
   return null;
 }
 
@@ -50,5 +55,6 @@ export function MemberServices() {
 export function StaffServices() {
   useFirstCodes();
   useLiveModeration();
+  useInterruptedDrafts();
   return null;
 }

@@ -32,6 +32,7 @@ export type StackRoutes = {
     /** Shows this saved draft, even if it is still empty. */
     draftId?: string;
   };
+  Record: { draftId: string };
 
   Scanner: undefined;
 

@@ -1,4 +1,5 @@
 import type { NoticeText } from '@pinweek/contract';
+import { create } from 'zustand';
 import type { LocalFile, ShownNotice } from '../shared/offline/queue';
 import { createSavedStore } from './savedStore';
 
@@ -13,10 +14,25 @@ export interface Draft extends NoticeText {
   file: LocalFile | 'original' | null;
 }
 
+/** A file outside the app's storage, as a picker, the camera, the recorder or a share gives it. */
+export interface PickedFile {
+  uri: string;
+  name: string | null;
+  /** A video that was just recorded is measured only after compression. */
+  isFromCamera?: boolean;
+}
+
+/** The user has left a draft in order to fetch a file for it. */
+export interface Errand {
+  noticeId: string;
+  to: 'picker' | 'scanner';
+  /** What they came back with, until it is in the draft. */
+  picked?: PickedFile;
+}
+
 interface Drafts {
   drafts: Draft[];
-  /** The draft that the user has left in order to fetch a file for it. */
-  errand: { noticeId: string; to: 'picker' | 'scanner' } | null;
+  errand: Errand | null;
 }
 
 /** The signed-in account's drafts. Only `shared/drafts` changes them. */
@@ -25,3 +41,14 @@ export const useDraftStore = createSavedStore<Drafts>({
   version: 1,
   empty: { drafts: [], errand: null },
 });
+
+/** A file on its way into a draft. */
+export interface Job {
+  name: string;
+  step: 'preparing' | 'compressing' | 'downloading';
+  fraction: number;
+  cancel(): void;
+}
+
+/** By the draft's notice id. */
+export const useJobStore = create<Record<string, Job | undefined>>(() => ({}));

@@ -9,7 +9,7 @@ import { Form } from '../../shared/components/Form';
 import { Header } from '../../shared/components/Header';
 import { Screen } from '../../shared/components/Screen';
 import { TextField } from '../../shared/components/TextField';
-import { holdsWork, textOf } from '../../shared/drafts';
+import { textOf } from '../../shared/drafts';
 import { useFormCheck } from '../../shared/hooks/useFormCheck';
 import type { ScreenProps, StackRoutes } from '../../shared/routes';
 import { AttachmentSection } from './attaching/AttachmentSection';
@@ -43,7 +43,7 @@ function DraftForm({ opening }: { opening: Opening }) {
   const job = useJob(draft.noticeId);
   const { errors, submit } = useFormCheck(noticeTextSchema, textOf(draft));
   const { post, isPosting, upload, error } = usePosting(draft);
-  useAskBeforeClosing(draft, !isPosting && (holdsWork(draft) || job !== undefined));
+  useAskBeforeClosing(draft, isPosting);
 
   function onPost() {
     // Focus scrolls the title back into view, with its error.

@@ -1,9 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { keptDraft, removeDraft, saveDraft } from '../../shared/drafts';
+import { useEffect } from 'react';
+import { findDraft, holdsWork, keptDraft, removeDraft, saveDraft } from '../../shared/drafts';
 import { t } from '../../shared/i18n';
 import { choose } from '../../store/dialog';
 import type { Draft } from '../../store/drafts';
 import { showErrorToast } from '../../store/toast';
+import { useJob } from './attaching/jobs';
 
 function askAbout({ mode }: Draft) {
   const stay = { answer: null, label: t('compose.close.stay'), variant: 'quiet' } as const;
@@ -35,10 +37,19 @@ async function mayClose(draft: Draft): Promise<boolean> {
 }
 
 /** Covers the Close button, Android's Back and the iOS swipe alike. */
-export function useAskBeforeClosing(draft: Draft, shouldAsk: boolean): void {
+export function useAskBeforeClosing(draft: Draft, isPosting: boolean): void {
   const navigation = useNavigation();
+  const { noticeId } = draft;
+  const isEmpty = !useJob(noticeId) && !holdsWork(draft);
 
-  usePreventRemove(shouldAsk, async ({ data }) => {
+  useEffect(() => {
+    if (!isEmpty || isPosting) return;
+    return navigation.addListener('beforeRemove', () => {
+      if (findDraft(noticeId)) removeDraft(noticeId).catch(showErrorToast);
+    });
+  }, [navigation, noticeId, isEmpty, isPosting]);
+
+  usePreventRemove(!isEmpty && !isPosting, async ({ data }) => {
     if (await mayClose(draft).catch(showErrorToast)) navigation.dispatch(data.action);
   });
 }

@@ -9,17 +9,16 @@ import {
   physics,
   quitApp,
   restartApp,
-} from '../../../dev/testing/app';
-import {
   button,
   composeCloses,
   field,
   keepDraft,
   postAs,
   staffComposing,
+  see,
   tap,
   tapSpace,
-  write,
+  type,
 } from './testing';
 
 /** Returns how to free the storage again. */
@@ -32,7 +31,7 @@ function fillStorage() {
 describe('posting', () => {
   test('a notice reaches the server with its tidied text and chosen spaces', async () => {
     const staff = await staffComposing();
-    await write('Details', 'Room 214\n');
+    await type('Details', 'Room 214\n');
     tapSpace('Alumni');
 
     const notice = await postAs(staff, ' Lab moved ');
@@ -58,12 +57,12 @@ describe('posting', () => {
 
     tapSpace('PG');
 
-    expect(await screen.findByText('Reaches 2 students · expires in 7 days')).toBeOnTheScreen();
+    await see('Reaches 2 students · expires in 7 days');
   });
 
   test('each field says what is wrong with it', async () => {
     await staffComposing();
-    await write('Details', 'x'.repeat(5001));
+    await type('Details', 'x'.repeat(5001));
     tapSpace('UG');
 
     await tap('Post');
@@ -75,26 +74,26 @@ describe('posting', () => {
 
   test('a double tap on Post makes one notice', async () => {
     const staff = await staffComposing();
-    await write('Title', 'Lab moved');
+    await type('Title', 'Lab moved');
 
     const post = await button('Post');
     fireEvent.press(post);
     fireEvent.press(post);
 
-    await screen.findByText('Notice posted');
+    await see('Notice posted');
     expect(await staff.board()).toHaveLength(1);
   });
 
   test('offline, Compose closes and the notice goes once the phone is back', async () => {
     const staff = await staffComposing();
-    await write('Title', 'Lab moved');
+    await type('Title', 'Lab moved');
     await goOffline();
 
     await tap('Post');
-    await screen.findByText("Queued. It will send once you're back online.");
+    await see("Queued. It will send once you're back online.");
     await goOnline();
 
-    await screen.findByText(/days left/);
+    await see(/days left/);
     expect(await staff.board()).toMatchObject([{ title: 'Lab moved' }]);
   });
 
@@ -118,7 +117,7 @@ describe('the draft', () => {
 
   test('a kept one is there next time', async () => {
     await staffComposing();
-    await write('Title', 'Lab moved');
+    await type('Title', 'Lab moved');
 
     await keepDraft();
     await tap('New notice');
@@ -128,7 +127,7 @@ describe('the draft', () => {
 
   test('a discarded one is gone', async () => {
     await staffComposing();
-    await write('Title', 'Lab moved');
+    await type('Title', 'Lab moved');
 
     await tap('Close');
     await tap('Discard');
@@ -140,7 +139,7 @@ describe('the draft', () => {
 
   test('it survives the app being killed', async () => {
     await staffComposing();
-    await write('Details', 'Room 214');
+    await type('Details', 'Room 214');
 
     await restartApp();
     await tap('New notice');
@@ -150,7 +149,7 @@ describe('the draft', () => {
 
   test('a colleague on the same phone does not see it', async () => {
     const staff = await staffComposing();
-    await write('Title', 'Lab moved');
+    await type('Title', 'Lab moved');
     await quitApp();
 
     await staffComposing(await colleagueOf(staff));
@@ -162,25 +161,25 @@ describe('the draft', () => {
     const staff = await staffComposing();
     const freeStorage = fillStorage();
 
-    await write('Title', 'Lab moved');
-    await screen.findByText(/This draft isn't saved/);
+    await type('Title', 'Lab moved');
+    await see(/This draft isn't saved/);
     await tap('Post');
     expect(await screen.findByRole('alert')).toHaveTextContent(/storage may be full/);
     freeStorage();
     await tap('Post');
 
-    await screen.findByText('Notice posted');
+    await see('Notice posted');
     expect(await staff.board()).toMatchObject([{ title: 'Lab moved' }]);
   });
 
   test('one that a full phone cannot keep stays on screen', async () => {
     await staffComposing();
     const freeStorage = fillStorage();
-    await write('Title', 'Lab moved');
+    await type('Title', 'Lab moved');
 
     await tap('Close');
     await tap('Keep draft');
-    await screen.findByText(/This couldn't be saved/);
+    await see(/This couldn't be saved/);
     freeStorage();
 
     expect(await field('Title')).toHaveDisplayValue('Lab moved');

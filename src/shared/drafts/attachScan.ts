@@ -1,11 +1,11 @@
-import { fileRefusals, MAX_ATTACHMENT_BYTES } from '@pinweek/contract';
+import { FILE_TYPES, fileRefusals, MAX_ATTACHMENT_BYTES } from '@pinweek/contract';
 import { useDraftStore } from '../../store/drafts';
 import { device } from '../device';
 import { ShownError, throwStorageError } from '../utils/errors';
 import { draftFor } from './reopen';
 import { findDraft, saveDraft, setDraftFile, withWorkFolder } from './storage';
 
-const PDF = { kind: 'pdf', mime: 'application/pdf', durationSec: null } as const;
+const { kind, mime } = FILE_TYPES.pdf;
 
 /**
  * Takes the printer's temporary PDF into the draft that the scanner was opened for. Once this
@@ -23,6 +23,6 @@ export function attachScan({ uri, name }: { uri: string; name: string }): Promis
     if (sizeBytes > MAX_ATTACHMENT_BYTES.pdf) throw new ShownError(fileRefusals.tooLarge('pdf'));
 
     await saveDraft(draft);
-    await setDraftFile(draft.noticeId, { ...PDF, path, name, sizeBytes });
+    await setDraftFile(draft.noticeId, { kind, mime, path, name, sizeBytes, durationSec: null });
   }).finally(() => files.discardTemporary(uri));
 }

@@ -4,9 +4,11 @@ export { changesIn, holdsWork, newDraft, startingFile, textOf } from './draft';
 export { draftFor, isUnfinished, keptDraft } from './reopen';
 export {
   findDraft,
+  onErrand,
   removeDraft,
   savedDrafts,
   saveDraft,
   setDraftFile,
+  setErrand,
   withWorkFolder,
 } from './storage';

@@ -1,4 +1,4 @@
-import type { Draft } from '../../store/drafts';
+import { useJobStore, type Draft } from '../../store/drafts';
 import { findAction } from '../offline/queue';
 import type { StackRoutes } from '../routes';
 import { holdsWork, newDraft, takesPlaceOf } from './draft';
@@ -7,7 +7,8 @@ import { savedDrafts } from './storage';
 /** A kill just after Post leaves a draft that the queue already has. */
 export function isUnfinished(draft: Draft): boolean {
   const wasPosted = draft.mode !== 'edit' && findAction(draft.noticeId) !== undefined;
-  return holdsWork(draft) && !wasPosted;
+  const awaitsFile = useJobStore.getState()[draft.noticeId] !== undefined;
+  return (holdsWork(draft) || awaitsFile) && !wasPosted;
 }
 
 export function keptDraft(): Draft | undefined {

@@ -1,6 +1,6 @@
 /** Drafts on disk. A draft's file exists exactly as long as the draft names it. */
 import { randomUUID } from 'expo-crypto';
-import { useDraftStore, type Draft } from '../../store/drafts';
+import { useDraftStore, type Draft, type Errand } from '../../store/drafts';
 import { currentSession } from '../../store/session';
 import { device } from '../device';
 import type { LocalFile } from '../offline/queue';
@@ -65,6 +65,18 @@ export const setDraftFile = (noticeId: string, file: LocalFile | null) =>
       await removeUnneeded([path]);
     }
   });
+
+export const setErrand = (errand: Errand | null) => useDraftStore.save(() => ({ errand }));
+
+/** Keeps an errand on disk for as long as it takes, so that the next launch can finish it. */
+export async function onErrand<Result>(errand: Errand, run: () => Promise<Result>) {
+  await setErrand(errand);
+  try {
+    return await run();
+  } finally {
+    if (useDraftStore.getState().errand === errand) await setErrand(null);
+  }
+}
 
 /** Lends a folder for getting a file ready. Whatever is left in it goes afterwards. */
 export async function withWorkFolder(work: (folder: string) => Promise<void>): Promise<void> {

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FilePreview } from '../../../shared/components/attachment/FilePreview';
 import { Banner } from '../../../shared/components/Banner';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { TextLink } from '../../../shared/components/TextLink';
 import { saveDraft, setDraftFile } from '../../../shared/drafts';
+import { useCachedFile } from '../../../shared/hooks/useCachedFile';
 import { formatDuration } from '../../../shared/utils/dates';
 import { formatSize } from '../../../shared/utils/fileSize';
 import { confirm } from '../../../store/dialog';
@@ -16,11 +18,20 @@ import { FileRow } from './FileRow';
 
 interface Props {
   draft: Draft;
+  onReplace(): void;
   disabled: boolean;
 }
 
-export function AttachedFile({ draft, disabled }: Props) {
+/** The attachment of a notice being edited is previewed only if the phone already has it. */
+function usePathOnPhone({ noticeId, file, original }: Draft): string | undefined {
+  const cached = useCachedFile(original ?? { id: noticeId, attachment: null });
+  if (file !== 'original') return file?.path;
+  return cached.status === 'ready' ? cached.path : undefined;
+}
+
+export function AttachedFile({ draft, onReplace, disabled }: Props) {
   const { t } = useTranslation();
+  const path = usePathOnPhone(draft);
   const file = draft.file === 'original' ? draft.original?.attachment : draft.file;
   if (!file) return null;
 
@@ -45,6 +56,7 @@ export function AttachedFile({ draft, disabled }: Props) {
   return (
     <Card style={styles.fileCard}>
       <FileRow kind={kind} name={name} detail={facts.filter(Boolean).join(' · ')} />
+      {path && <FilePreview file={{ ...file, path }} />}
       {lacksOwnCopy(draft) && !disabled && (
         <Banner icon="download" tone="amber" message={t('compose.attachment.notOnPhone')}>
           <TextLink
@@ -54,6 +66,12 @@ export function AttachedFile({ draft, disabled }: Props) {
         </Banner>
       )}
       <View style={styles.fileButtons}>
+        <Button
+          label={t('compose.attachment.replace')}
+          icon="move"
+          onPress={onReplace}
+          {...button}
+        />
         <Button
           label={t('compose.attachment.remove')}
           icon="delete"

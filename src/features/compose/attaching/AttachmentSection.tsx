@@ -1,8 +1,17 @@
-import type { Draft } from '../../../store/drafts';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MenuHead } from '../../../shared/components/overlays/MenuHead';
+import { SectionLabel } from '../../../shared/components/SectionLabel';
+import { Text } from '../../../shared/components/Text';
+import { TintedIcon } from '../../../shared/components/TintedIcon';
+import { Touchable } from '../../../shared/components/Touchable';
+import type { Draft, Job } from '../../../store/drafts';
+import { openMenu, type MenuItem } from '../../../store/menu';
+import { styles } from '../compose.styles';
 import type { Upload } from '../usePosting';
 import { AttachedFile } from './AttachedFile';
-import type { Job } from './jobs';
 import { JobCard, UploadCard } from './ProgressCards';
+import { useSources } from './useSources';
 
 interface Props {
   draft: Draft;
@@ -12,7 +21,42 @@ interface Props {
 }
 
 export function AttachmentSection({ draft, job, upload, isPosting }: Props) {
-  if (upload) return <UploadCard upload={upload} />;
-  if (job) return <JobCard job={job} />;
-  return <AttachedFile draft={draft} disabled={isPosting} />;
+  const { t } = useTranslation();
+  const sources = useSources(draft);
+
+  const offerSources = () =>
+    openMenu({ head: <MenuHead title={t('compose.attachment.replaceTitle')} />, items: sources });
+
+  return (
+    <>
+      <View style={styles.section}>
+        <SectionLabel>{t('compose.attachment.label')}</SectionLabel>
+        <View style={styles.choices}>
+          {sources.map((source) => (
+            <SourceTile key={source.label} {...source} disabled={isPosting || job !== undefined} />
+          ))}
+        </View>
+      </View>
+      {upload && <UploadCard upload={upload} />}
+      {job && <JobCard job={job} />}
+      {!upload && !job && (
+        <AttachedFile draft={draft} onReplace={offerSources} disabled={isPosting} />
+      )}
+    </>
+  );
+}
+
+function SourceTile({ icon, tone, label, disabled, onPress }: MenuItem) {
+  return (
+    <Touchable
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.source, disabled && styles.inert]}
+    >
+      <TintedIcon icon={icon} tone={tone} size={38} />
+      <Text variant="pill" numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Text>
+    </Touchable>
+  );
 }

@@ -4,10 +4,10 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Text } from '../../../shared/components/Text';
 import { colors } from '../../../shared/theme';
-import { formatSize } from '../../../shared/utils/fileSize';
+import { formatProgress } from '../../../shared/utils/fileSize';
+import type { Job } from '../../../store/drafts';
 import type { Upload } from '../usePosting';
 import { FileRow, type FileLabel } from './FileRow';
-import type { Job } from './jobs';
 
 interface Props extends FileLabel {
   fraction: number;
@@ -42,14 +42,14 @@ export function JobCard({ job: { name, step, fraction, cancel } }: { job: Job })
 
 export function UploadCard({ upload: { file, fraction, cancel } }: { upload: Upload }) {
   const { t } = useTranslation();
-  const sizes = { done: formatSize(fraction * file.sizeBytes), size: formatSize(file.sizeBytes) };
+  const progress = formatProgress(fraction, file.sizeBytes);
 
   return (
     <>
       <ProgressCard
         kind={file.kind}
         name={file.name}
-        detail={t('compose.attachment.uploading', sizes)}
+        detail={t('compose.attachment.uploading', { progress })}
         fraction={fraction}
         cancelLabel={t('compose.attachment.cancelUpload')}
         onCancel={cancel}

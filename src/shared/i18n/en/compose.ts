@@ -50,7 +50,7 @@ export const compose = {
     preparing: 'Preparing…',
     compressing: 'Compressing · {{percent}}%',
     downloading: 'Downloading · {{percent}}%',
-    uploading: 'Uploading · {{done}} of {{size}}',
+    uploading: 'Uploading · {{progress}}',
     cancelJob: 'Cancel attaching',
     cancelUpload: 'Cancel upload',
     mayLeave: 'You can close this. The upload will go on.',
@@ -59,6 +59,8 @@ export const compose = {
     refused: "Couldn't attach this",
     unreadable:
       "The file couldn't be copied. Check that it is on this phone and that there is free storage.",
+    badImage:
+      "This image couldn't be opened. It may be damaged, or of a type this phone can't read.",
     noCamera: "The camera didn't start. Another app may be using it.",
     noPick: "The file couldn't be opened. If it is in the cloud, check your connection.",
     madeUpName: {
