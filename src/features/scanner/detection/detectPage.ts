@@ -1,6 +1,6 @@
 import { mapCorners, WHOLE_PHOTO, type Corners, type Size } from './corners';
 import { findEdges } from './edges';
-import { crossing, offsetOf, shifted } from './line';
+import { crossing, offsetOf, rightTurn, shifted } from './line';
 import { clamp } from './numbers';
 import { findOutlines, type Outline } from './outlines';
 import { erasePrint, toPlane, type Plane, type Thumbnail } from './plane';
@@ -18,6 +18,8 @@ export type Detection = { corners: Corners; sure: boolean };
 const OUTLINES_TRIED = 4;
 /** In pixels: how far one outline may poke out of another, and still count as inside it. */
 const LEEWAY = 4;
+/** The sine of about four degrees. */
+const MOST_SLANT = 0.07;
 /** In pixels: about a millimetre comes off each side, and with it the last of the desk. */
 const TRIM = 0.75;
 
@@ -45,13 +47,18 @@ function findSheet(view: View): Outline | undefined {
 
   // If the best outline is only part of a sheet, the sheet is one of those around it.
   return outlines
-    .filter((outline) => encloses(outline, best.corners))
+    .filter((outline) => encloses(outline, best.corners) && isParallel(outline, best))
     .slice(0, OUTLINES_TRIED)
     .find((outline) => isWholeSheet(outline, view));
 }
 
 function encloses({ sides }: Outline, corners: Corners): boolean {
   return sides.every(({ track }) => corners.every((corner) => offsetOf(track, corner) > -LEEWAY));
+}
+
+function isParallel(a: Outline, b: Outline): boolean {
+  const slants = a.sides.map(({ track }, index) => rightTurn(track, b.sides[index]!.track));
+  return slants.every((slant) => Math.abs(slant) < MOST_SLANT);
 }
 
 function trimmedCorners({ sides }: Outline): Corners {

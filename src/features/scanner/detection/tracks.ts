@@ -1,7 +1,6 @@
 import type { Point } from './corners';
 import type { Edges } from './edges';
 import { fitLine, offsetOf, pointAt, reversed, type Line } from './line';
-import { mean } from './numbers';
 
 /** A running count of steps along a line. Its middle entry is at the line's own point. */
 type Tally = Uint16Array;
@@ -19,8 +18,6 @@ const STRAY = 2;
 const HALF_A_SIDE = 60;
 /** The cosine of the widest angle between an edge and a line that it follows. */
 const ALIGNED = 0.92;
-/** The sine of about five degrees. */
-const MOST_LEAN = 0.09;
 const STARK_CONTRAST = 24;
 
 /** Settles rough lines onto their edges. Each gives two tracks: a page could lie on either side. */
@@ -33,8 +30,7 @@ export function layTracks(roughLines: Line[], edges: Edges): Track[] {
     if (!lines.some((other) => coincide(line, other))) lines.push(line);
   }
   return lines.flatMap((line) => {
-    const { brighterRight, brighterLeft, ragged, trail } = walk(line, edges);
-    if (cutsAcross(line, trail, edges)) return [];
+    const { brighterRight, brighterLeft, ragged } = walk(line, edges);
     return [
       toTrack(line, brighterRight, brighterLeft, ragged),
       toTrack(reversed(line), backwards(brighterLeft), backwards(brighterRight), backwards(ragged)),
@@ -88,18 +84,6 @@ function walk(line: Line, { width, height, contrast, facing }: Edges) {
     }
   }
   return { brighterRight, brighterLeft, ragged, trail };
-}
-
-/** A line can gather edges by slanting across several parallel ones. Then they all lean one way. */
-function cutsAcross(line: Line, trail: Point[], { width, contrast, facing }: Edges): boolean {
-  const right = Math.atan2(line.dx, -line.dy);
-  const leans = trail.map(({ x, y }) => {
-    const pixel = y * width + x;
-    // Uneven light alone can tilt a faint edge.
-    const trust = Math.min(contrast[pixel]! / STARK_CONTRAST, 1);
-    return trust * Math.sin(facing[pixel]! - right);
-  });
-  return Math.abs(mean(leans)) > MOST_LEAN;
 }
 
 function coincide(a: Line, b: Line): boolean {

@@ -1,5 +1,6 @@
 import { range } from '../detection/numbers';
-import { spread, type Plane } from '../detection/plane';
+import type { Plane } from '../detection/plane';
+import { findWalls, PRINTED_WALL, SOFT_WALL } from './walls';
 
 /** A small picture as its red, green and blue. */
 export type Channels = [Plane, Plane, Plane];
@@ -15,12 +16,6 @@ const SURELY_PAPER = 0.97;
 const DEEPEST_SHADOW = 0.3;
 /** Shadow is lit by other lamps, so one colour may drop to this share of another. */
 const STRONGEST_CAST = 0.68;
-/** Print starts abruptly: its brightness bends by more than this share from pixel to pixel. */
-const SHARP_BEND = 0.035;
-/** At a printed edge, one bend is at least this share of the whole step. A shadow's is less. */
-const SUDDEN_STEP = 0.35;
-const SOFT_WALL = 1;
-const PRINTED_WALL = 2;
 /** In pixels. */
 const RIM = 4;
 const WIDEST_WALL = 10;
@@ -43,7 +38,7 @@ export function paperColour(channels: Channels): Colour {
 export function findBarePaper(channels: Channels, paper: Colour): Uint8Array {
   const { width, height } = channels[0];
   const light = measureLight(channels, paper);
-  const walls = findWalls(channels);
+  const walls = findWalls(channels, { width, height });
   const isOpen = (pixel: number) => !walls[pixel] && light[pixel]! >= DEEPEST_SHADOW;
 
   const bare = { width, height, values: new Uint8Array(width * height) };
@@ -57,10 +52,8 @@ export function findBarePaper(channels: Channels, paper: Colour): Uint8Array {
   flood(bare, Infinity, (_from, to) => isOpen(to));
   // A crisp shadow makes a wall too, so the flood seeps into walls, but never down into print.
   flood(bare, WIDEST_WALL, (from, to) => {
-    const isLighter = light[to]! > light[from]!;
-    return walls[to] === SOFT_WALL
-      ? light[to]! >= DEEPEST_SHADOW
-      : walls[to] === PRINTED_WALL && isLighter;
+    if (walls[to] === PRINTED_WALL) return light[to]! > light[from]!;
+    return walls[to] === SOFT_WALL && light[to]! >= DEEPEST_SHADOW;
   });
   return bare.values;
 }
@@ -98,30 +91,4 @@ function measureLight([red, green, blue]: Channels, paper: Colour): Float32Array
     const weakest = Math.min(r, g, b);
     return weakest >= STRONGEST_CAST * Math.max(r, g, b) ? weakest : 0;
   });
-}
-
-function findWalls(channels: Channels): Uint8Array {
-  const { width, height } = channels[0];
-  const walls = new Uint8Array(width * height);
-  const inspect = (values: Uint8Array, pixel: number, stride: number) => {
-    const value = values[pixel]!;
-    const bend = Math.abs(values[pixel - stride]! + values[pixel + stride]! - 2 * value);
-    if (bend <= SHARP_BEND * value || walls[pixel] === PRINTED_WALL) return;
-    const wholeStep = Math.abs(values[pixel - 2 * stride]! - values[pixel + 2 * stride]!);
-    walls[pixel] =
-      bend > SUDDEN_STEP * wholeStep && wholeStep > 2 * SHARP_BEND * value
-        ? PRINTED_WALL
-        : SOFT_WALL;
-  };
-
-  for (const { values } of channels) {
-    for (let y = 2; y < height - 2; y++) {
-      for (let x = 2; x < width - 2; x++) {
-        inspect(values, y * width + x, 1);
-        inspect(values, y * width + x, width);
-      }
-    }
-  }
-  // Thicker walls have no pinholes for the flood to leak through.
-  return spread({ width, height, values: walls }, Math.max).values;
 }

@@ -2,7 +2,7 @@ import * as skia from '@shopify/react-native-skia';
 
 import { findPage } from '.';
 import { distance, isConvex, WHOLE_PHOTO } from '../detection/corners';
-import { overlap } from './testing/overlap';
+import { overlap, shareCutOff } from './testing/overlap';
 import { plainPhoto } from './testing/pictures';
 import { drawScene } from './testing/scenes';
 
@@ -39,6 +39,12 @@ describe.each([1, 2, 3, 4, 5])('scene %i', (seed) => {
 
 test('a bold table on a sheet that runs off the photo is not taken for a spiral binding', () => {
   expect(findPage(drawScene(skia, 'running off the photo', 252).photo)).toEqual(UNSURE);
+});
+
+test('a line that slants across a letterhead is not taken for the top of the sheet', () => {
+  const { photo, corners } = drawScene(skia, 'with a dark letterhead', 116);
+
+  expect(shareCutOff(corners, findPage(photo).corners)).toBeLessThan(0.03);
 });
 
 test('the corners of a page that is found run clockwise from its top left', () => {
