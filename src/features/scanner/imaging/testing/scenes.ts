@@ -84,7 +84,7 @@ const KINDS = {
   }),
 } satisfies Record<string, (dice: Dice) => Partial<Setting>>;
 
-export type SceneKind = keyof typeof KINDS;
+type SceneKind = keyof typeof KINDS;
 
 export const SCENE_KINDS = Object.keys(KINDS) as SceneKind[];
 
