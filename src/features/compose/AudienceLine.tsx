@@ -2,7 +2,7 @@ import { NOTICE_LIFETIME_DAYS } from '@pinweek/contract';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../shared/components/Text';
 import { useDepartment } from '../../shared/hooks/useDepartment';
-import { colors } from '../../shared/theme';
+import { colors, tones } from '../../shared/theme';
 import { formatWeekday } from '../../shared/utils/dates';
 import type { Draft } from '../../store/drafts';
 
@@ -27,7 +27,7 @@ export function AudienceLine({ draft: { mode, spaces, original } }: { draft: Dra
       : t('compose.reach.expiresIn', { count: NOTICE_LIFETIME_DAYS });
 
   return (
-    <Text variant="detail" color={colors.muted} centered>
+    <Text variant="detail" color={spaces.length > 0 ? colors.muted : tones.amber.color} centered>
       {`${audience()} · ${expiry}`}
     </Text>
   );

@@ -12,13 +12,15 @@ import { TextField } from '../../shared/components/TextField';
 import { textOf } from '../../shared/drafts';
 import { useFormCheck } from '../../shared/hooks/useFormCheck';
 import type { ScreenProps, StackRoutes } from '../../shared/routes';
-import { AttachmentSection } from './attaching/AttachmentSection';
+import { AttachmentSection, cardKeyOf } from './attaching/AttachmentSection';
+import { lacksOwnCopy } from './attaching/copyOriginal';
 import { useJob } from './attaching/jobs';
 import { AudienceLine } from './AudienceLine';
 import { SpacePicker } from './SpacePicker';
 import { useAskBeforeClosing } from './useAskBeforeClosing';
 import { useDraft } from './useDraft';
 import { usePosting } from './usePosting';
+import { useScrollToCard } from './useScrollToCard';
 
 type Opening = StackRoutes['Compose'];
 
@@ -43,6 +45,10 @@ function DraftForm({ opening }: { opening: Opening }) {
   const job = useJob(draft.noticeId);
   const { errors, submit } = useFormCheck(noticeTextSchema, textOf(draft));
   const { post, isPosting, upload, error } = usePosting(draft);
+  const { scroller, onFormLayout, onCardLayout } = useScrollToCard(
+    cardKeyOf({ draft, job, upload }),
+    [titleField, bodyField],
+  );
   useAskBeforeClosing(draft, isPosting);
 
   function onPost() {
@@ -60,7 +66,7 @@ function DraftForm({ opening }: { opening: Opening }) {
       <Button
         label={t(`compose.${verb}.${isPosting ? 'busy' : 'label'}`)}
         busy={isPosting}
-        disabled={job !== undefined}
+        disabled={job !== undefined || lacksOwnCopy(draft)}
         onPress={onPost}
       />
     </>
@@ -69,7 +75,7 @@ function DraftForm({ opening }: { opening: Opening }) {
   return (
     <Screen>
       <Header title={t(`compose.heading.${draft.mode}`)} exit="close" />
-      <Form footer={footer}>
+      <Form ref={scroller} onLayout={onFormLayout} footer={footer}>
         <OfflineBanner message={t(`compose.${verb}.offline`)} />
         {isUnsaved && <Banner icon="error" tone="red" message={t('compose.unsaved')} />}
         <TextField
@@ -103,7 +109,13 @@ function DraftForm({ opening }: { opening: Opening }) {
           error={errors.spaces}
           disabled={isPosting}
         />
-        <AttachmentSection draft={draft} job={job} upload={upload} isPosting={isPosting} />
+        <AttachmentSection
+          draft={draft}
+          job={job}
+          upload={upload}
+          isPosting={isPosting}
+          onCardLayout={onCardLayout}
+        />
       </Form>
     </Screen>
   );

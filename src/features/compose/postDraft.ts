@@ -19,7 +19,7 @@ function requestFor(draft: Draft): ActionRequest {
     const payload = { noticeId, noticeTitle: title, changes: changesIn(draft) };
     return { type: 'editNotice', payload };
   }
-  if (file === 'original') throw new ShownError(t('compose.attachment.notCopiedYet'));
+  if (file === 'original') throw new Error('A post needs its own copy of the attachment.');
   return { type: 'createNotice', payload: { noticeId, title, body, spaces, file } };
 }
 

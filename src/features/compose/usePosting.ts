@@ -36,7 +36,9 @@ export function usePosting(draft: Draft) {
   const runAlone = useSingleTap();
   const [{ stage, actionId, error }, setPosting] = useState<Posting>({ stage: 'writing' });
   const progress = useActionProgress(actionId);
-  const isUnderWay = useIsUnderWay(actionId);
+  // An edit of an unsent post becomes part of it, and that post's upload is not the edit's to follow.
+  const wentIntoItsPost = draft.mode === 'edit' && progress?.action.type === 'createNotice';
+  const isUnderWay = useIsUnderWay(actionId) && !wentIntoItsPost;
   const shouldLeave = useIsFocused() && stage === 'queued' && !isUnderWay;
 
   const leave = useEffectEvent(() => {
@@ -72,8 +74,7 @@ export function usePosting(draft: Draft) {
     if (!progress) return null;
     const { action, fraction } = progress;
     const file = fileOf(action);
-    // An edit of an unsent post becomes part of that post, whose upload is not the edit's to cancel.
-    if (!file || (draft.mode === 'edit' && action.type === 'createNotice')) return null;
+    if (!file || wentIntoItsPost) return null;
     return { file, fraction, cancel: () => runAlone(() => cancel(action)) };
   }
 

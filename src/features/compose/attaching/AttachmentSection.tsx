@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { MenuHead } from '../../../shared/components/overlays/MenuHead';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { Text } from '../../../shared/components/Text';
@@ -18,9 +18,20 @@ interface Props {
   job: Job | undefined;
   upload: Upload | null;
   isPosting: boolean;
+  onCardLayout(event: LayoutChangeEvent): void;
 }
 
-export function AttachmentSection({ draft, job, upload, isPosting }: Props) {
+/** Changes whenever the card under the tiles has something new to show. */
+export function cardKeyOf({
+  draft: { file },
+  job,
+  upload,
+}: Pick<Props, 'draft' | 'job' | 'upload'>) {
+  if (upload) return 'uploading';
+  return job?.step ?? (file === 'original' ? file : file?.path);
+}
+
+export function AttachmentSection({ draft, job, upload, isPosting, onCardLayout }: Props) {
   const { t } = useTranslation();
   const sources = useSources(draft);
 
@@ -37,11 +48,13 @@ export function AttachmentSection({ draft, job, upload, isPosting }: Props) {
           ))}
         </View>
       </View>
-      {upload && <UploadCard upload={upload} />}
-      {job && <JobCard job={job} />}
-      {!upload && !job && (
-        <AttachedFile draft={draft} onReplace={offerSources} disabled={isPosting} />
-      )}
+      <View key={cardKeyOf({ draft, job, upload })} onLayout={onCardLayout} style={styles.fileCard}>
+        {upload && <UploadCard upload={upload} />}
+        {job && <JobCard job={job} />}
+        {!upload && !job && (
+          <AttachedFile draft={draft} onReplace={offerSources} disabled={isPosting} />
+        )}
+      </View>
     </>
   );
 }

@@ -31,6 +31,7 @@ export function JobCard({ job: { name, step, fraction, cancel } }: { job: Job })
 
   return (
     <ProgressCard
+      kind={step === 'compressing' ? 'video' : undefined}
       name={name}
       detail={t(`compose.attachment.${step}`, { percent: Math.round(100 * fraction) })}
       fraction={fraction}

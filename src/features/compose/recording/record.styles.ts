@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, shadows, spacing, tones } from '../../../shared/theme';
+import { colors, radius, shadows, spacing } from '../../../shared/theme';
 
 const circle = (size: number) =>
   ({
@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.page },
   timer: { fontSize: 48, lineHeight: 56, fontVariant: ['tabular-nums'] },
   buttonPlace: circle(176),
-  halo: { ...circle(176), position: 'absolute', backgroundColor: tones.red.tint },
+  halo: { ...circle(176), position: 'absolute', backgroundColor: colors.danger, opacity: 0.15 },
   button: { ...circle(96), boxShadow: shadows.raised },
   stopButton: { backgroundColor: colors.danger },
   player: { alignSelf: 'stretch' },

@@ -137,7 +137,7 @@ describe('a share that meets a draft', () => {
   });
 
   test('can start a new notice in its place', async () => {
-    await tap('Discard draft and start again');
+    await tap('Discard and start again');
 
     await see('timetable.pdf');
     expect(await field('Title')).toHaveDisplayValue('');

@@ -6,7 +6,7 @@ import { holdsWork, keptDraft, newDraft, savedDrafts, saveDraft } from '../../..
 import { hasProfile, useUser } from '../../../shared/hooks/useUser';
 import { t } from '../../../shared/i18n';
 import { choose, inform } from '../../../store/dialog';
-import type { Draft } from '../../../store/drafts';
+import { useJobStore, type Draft } from '../../../store/drafts';
 import { showErrorToast, showToast } from '../../../store/toast';
 import { attachFile } from '../attaching/attachFile';
 import { explainRefusal } from '../attaching/jobs';
@@ -20,7 +20,8 @@ async function chooseDraft(): Promise<Draft | null> {
   if (!kept)
     return savedDrafts().find((draft) => draft.mode === 'new' && !holdsWork(draft)) ?? fresh;
 
-  const verb = kept.file ? 'replace' : 'add';
+  const hasFile = kept.file ?? useJobStore.getState()[kept.noticeId];
+  const verb = hasFile ? 'replace' : 'add';
   const words = { title: t('compose.share.hasDraft'), message: t(`compose.share.${verb}Message`) };
   return choose({ icon: 'edit', tone: 'green', ...words }, [
     { answer: kept, label: t(`compose.share.${verb}`), variant: 'primary' },

@@ -54,8 +54,7 @@ export const compose = {
     cancelJob: 'Cancel attaching',
     cancelUpload: 'Cancel upload',
     mayLeave: 'You can close this. The upload will go on.',
-    notOnPhone: "It isn't on this phone yet.",
-    notCopiedYet: "The attachment isn't on this phone yet. Retry it, or remove it.",
+    notOnPhone: "It isn't on this phone yet. Retry, or remove it to post.",
     refused: "Couldn't attach this",
     unreadable:
       "The file couldn't be copied. Check that it is on this phone and that there is free storage.",
@@ -106,6 +105,6 @@ export const compose = {
       'Replace its attachment with the shared file, or discard it and start a new notice?',
     add: 'Add to draft',
     replace: 'Replace attachment',
-    startAgain: 'Discard draft and start again',
+    startAgain: 'Discard and start again',
   },
 } as const;
