@@ -5,9 +5,9 @@ import { t } from '../../../shared/i18n';
 import { confirm } from '../../../store/dialog';
 
 const SENSORS = {
-  camera: { icon: 'camera', ask: requestCameraPermissionsAsync },
+  camera: { icon: 'camera', ask: () => requestCameraPermissionsAsync() },
   // Through expo-camera, so that asking does not load the recorder.
-  microphone: { icon: 'record', ask: Camera.requestMicrophonePermissionsAsync },
+  microphone: { icon: 'record', ask: () => Camera.requestMicrophonePermissionsAsync() },
 } as const;
 
 /** Asks for a sensor. When the system will no longer ask, it offers the phone's Settings. */
