@@ -11,6 +11,9 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
 }));
+jest.mock('expo-share-intent', () => ({
+  ShareIntentModule: { addListener: () => ({ remove() {} }), getShareIntent: jest.fn() },
+}));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 
 const mockLoaded = [];
