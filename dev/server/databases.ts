@@ -27,8 +27,8 @@ async function runOn(databaseUrl: string, sql: string) {
   await client.query(sql).finally(() => client.end());
 }
 
-function createDatabase(name: string) {
-  const sql = `CREATE DATABASE ${pg.escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE template0`;
+function createDatabase(name: string, options = "ENCODING 'UTF8'") {
+  const sql = `CREATE DATABASE ${pg.escapeIdentifier(name)} ${options} TEMPLATE template0`;
   return runOn(urlOfDatabase('postgres'), sql);
 }
 
@@ -50,9 +50,9 @@ export async function createDevDatabaseIfMissing(): Promise<void> {
 }
 
 /** An empty database beside the dev one, which it never touches. */
-export async function createThrowawayDatabase() {
+export async function createThrowawayDatabase(options?: string) {
   const name = `pinweek_test_${randomBytes(6).toString('hex')}`;
-  await createDatabase(name).catch(explain);
+  await createDatabase(name, options).catch(explain);
   return {
     url: urlOfDatabase(name),
     drop: () => runOn(urlOfDatabase('postgres'), `DROP DATABASE ${name} WITH (FORCE)`),

@@ -1,11 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { utimes, writeFile } from 'node:fs/promises';
+import { rm, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { expireNotices } from '../notices/expiry';
-import { age, context, db, emptyBoard, filesDir, refusalOf } from '../testing';
+import {
+  age,
+  context,
+  db,
+  emptyBoard,
+  filesDir,
+  refusalOf,
+  serverOnEmptyDatabase,
+} from '../testing';
 import { sweepFiles } from './cleanUp';
 import { isOnDisk } from './testing/disk';
+
+vi.mock('node:fs/promises', { spy: true });
 
 /** Makes it as if the file had been written that many hours ago. */
 async function ageFile({ fileKey }, hours) {
@@ -41,6 +51,18 @@ test('deleting a notice deletes its file', async () => {
   const notice = await staff.postFile();
 
   await staff.deleteNotice(notice);
+
+  expect(isOnDisk(notice.attachment)).toBe(false);
+});
+
+test('a file that could not be deleted with its notice goes with the next sweep', async () => {
+  const { staff } = await emptyBoard();
+  const notice = await staff.postFile();
+  vi.mocked(rm).mockRejectedValueOnce(new Error('Input/output error'));
+  await staff.deleteNotice(notice);
+  expect(isOnDisk(notice.attachment)).toBe(true);
+
+  await sweepFiles(context);
 
   expect(isOnDisk(notice.attachment)).toBe(false);
 });
@@ -107,11 +129,21 @@ test("the sweep keeps a notice's file, however old", async () => {
   expect(isOnDisk(attachment)).toBe(true);
 });
 
+test('a server that starts before its database is restored deletes no live file', async () => {
+  const { staff } = await emptyBoard();
+  const { attachment } = await staff.postFile();
+  await ageFile(attachment, 7 * 24);
+
+  await serverOnEmptyDatabase();
+
+  expect(isOnDisk(attachment)).toBe(true);
+});
+
 test.each([
   ['removes half an upload that a crash left', `${randomUUID()}.part`, 2, false],
-  ['removes a whole file that a crash left unrecorded', `${randomUUID()}.pdf`, 2, false],
+  ['removes a whole file that a crash left unrecorded', `${randomUUID()}.pdf`, 9 * 24, false],
   ['keeps an upload in progress', `${randomUUID()}.part`, 0, true],
-  ["keeps a file that is not Pinweek's", 'backup.tar', 100, true],
+  ["keeps a file that is not Pinweek's", 'backup.tar', 9 * 24, true],
 ])('the sweep %s', async (_, fileKey, hoursOld, stays) => {
   await writeFile(join(filesDir, fileKey), 'bytes');
   await ageFile({ fileKey }, hoursOld);

@@ -48,12 +48,19 @@ export async function findVisibleFile(db: Db, reader: Actor, fileKey: string): P
   return requireLive(row);
 }
 
-/** Resolves to the keys of the files that must now go too. */
-export async function deleteDiscardedUploads(db: Db): Promise<string[]> {
+/** Marks them, so that a post already under way cannot claim one while its file is deleted. */
+export async function takeDiscardedKeys(db: Db): Promise<string[]> {
   const rows = await db.rows<{ key: string }>(
-    `DELETE FROM uploads WHERE discard_at <= now() RETURNING file_key AS key`,
+    `UPDATE uploads
+     SET discard_at = '-infinity'
+     WHERE discard_at <= now()
+     RETURNING file_key AS key`,
   );
   return rows.map((row) => row.key);
+}
+
+export async function deleteUploads(db: Db, keys: string[]): Promise<void> {
+  await db.run(`DELETE FROM uploads WHERE file_key = ANY ($1)`, [keys]);
 }
 
 export async function findUnknownKeys(db: Db, keys: string[]): Promise<string[]> {

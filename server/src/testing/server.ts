@@ -38,6 +38,13 @@ export async function anotherServer(options) {
   return other;
 }
 
+/** As `anotherServer`, but on a new database, made with these options of CREATE DATABASE. */
+export async function serverOnEmptyDatabase(databaseOptions) {
+  const empty = await createThrowawayDatabase(databaseOptions);
+  onTestFinished(empty.drop);
+  return anotherServer({ settings: { databaseUrl: empty.url } });
+}
+
 export const server = await startTestServer();
 export const { context } = server;
 export const { db } = context;
