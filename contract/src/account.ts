@@ -47,7 +47,7 @@ const NOT_AN_EMAIL = 'Enter an email address, like you@example.edu.';
 
 export const emailSchema = z
   .string(NOT_AN_EMAIL)
-  .overwrite(asTyped)
+  .overwrite((email) => asTyped(email).replaceAll('’', "'"))
   .toLowerCase()
   .max(MAX_LENGTH.email, NOT_AN_EMAIL)
   .pipe(z.email(NOT_AN_EMAIL));

@@ -76,15 +76,23 @@ export const noticeChangesSchema = noticeTextSchema
 export type NoticeChanges = z.output<typeof noticeChangesSchema>;
 
 export const noticeListQuerySchema = requestOf({
-  space: spaceSchema.optional(),
+  space: z.preprocess((space) => space || undefined, spaceSchema.optional()).optional(),
   q: searchQuerySchema.optional(),
   cursor: cursorSchema.optional(),
 });
 export type NoticeListQuery = z.output<typeof noticeListQuerySchema>;
 
-export const reactionSchema = requestOf({
-  emoji: z.enum(EMOJIS, `A reaction must be one of ${EMOJIS.join(' ')}.`).nullable(),
-});
+const NOT_A_REACTION = `A reaction must be one of ${EMOJIS.join(' ')}.`;
+
+/** Keyboards differ on whether this invisible mark follows an emoji. */
+const withoutStyleMark = (text: string) => text.replace('\ufe0f', '');
+
+const emojiSchema = z
+  .string(NOT_A_REACTION)
+  .transform((text) => EMOJIS.find((emoji) => withoutStyleMark(emoji) === withoutStyleMark(text)))
+  .pipe(z.enum(EMOJIS, NOT_A_REACTION));
+
+export const reactionSchema = requestOf({ emoji: emojiSchema.nullable() });
 
 export function hasExpired(notice: Pick<SharedNotice, 'expiresAt'>, now: number): boolean {
   return now >= Date.parse(notice.expiresAt);

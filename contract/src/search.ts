@@ -3,6 +3,7 @@ import { lineOfText } from './text';
 
 const LATIN_ACCENTS = /([a-z])[\u0300-\u036f]+/g;
 const QUOTATION_MARKS = /["‘’‚‛ʼ′`´‹›“”„‟″«»]/g;
+const DASHES = /[\u2010-\u2015\u2212]/g;
 
 /** Letters that Unicode does not split into a plain letter and a mark. */
 const PLAIN_LETTERS: Record<string, string> = {
@@ -19,7 +20,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 const UNSPLIT_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
 /**
- * Folds case, Latin accents and quotation marks. Both databases store text folded by this
+ * Folds case, Latin accents, quotation marks and dashes. Both databases store text folded by this
  * function, so changing it needs a migration on the server and on the phone.
  */
 export function foldForSearch(text: string): string {
@@ -27,6 +28,7 @@ export function foldForSearch(text: string): string {
     .replace(QUOTATION_MARKS, "'")
     .normalize('NFKD')
     .toLowerCase()
+    .replace(DASHES, '-')
     .replace(UNSPLIT_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(LATIN_ACCENTS, '$1')
     .normalize('NFC');

@@ -43,6 +43,12 @@ test('an email matches whatever its case and surrounding spaces', () => {
   );
 });
 
+test("an email's apostrophe may be the curly one that keyboards put in", () => {
+  expect(verifyRequestSchema.parse({ email: 'o’brien@example.edu', code: '123456' }).email).toBe(
+    "o'brien@example.edu",
+  );
+});
+
 test('a pasted sign-in code may hold spaces and start with 0', () => {
   expect(verifyRequestSchema.parse({ email: 'mira@example.edu', code: ' 012 345\n' }).code).toBe(
     '012345',

@@ -1,7 +1,7 @@
 /** One table for the server's search and the phone's, so that both find the same things. */
 export const searchNotices = [
   { title: 'Exams', body: 'Dates are attached.', fileName: 'Exam_timetable_v2.pdf' },
-  { title: 'Timetable', body: 'Lectures move to the east wing.' },
+  { title: 'Timetable', body: 'Lectures move to the east wing for 2026–27.' },
   { title: 'Résumé clinic', body: 'Bring a “final” draft to the dean’s office.' },
   { title: 'PHY-101 tutorial', body: 'For B.Tech and PG students.' },
   { title: 'C++ workshop', body: 'Attendance was 75% (see C:\\labs).' },
@@ -20,6 +20,8 @@ export const searchCases = [
   { query: '"final"', finds: ['Résumé clinic'] },
   { query: "dean's", finds: ['Résumé clinic'] },
   { query: 'PHY-101', finds: ['PHY-101 tutorial'] },
+  { query: 'PHY\u2011101', finds: ['PHY-101 tutorial'] },
+  { query: '2026-27', finds: ['Timetable'] },
   { query: 'B.Tech', finds: ['PHY-101 tutorial'] },
   { query: 'PG', finds: ['PHY-101 tutorial'] },
   { query: 'C++', finds: ['C++ workshop'] },

@@ -8,6 +8,7 @@ import type { Context } from './context';
 import { addDepartmentRoutes } from './departments/routes';
 import { addFileRoutes } from './files/routes';
 import { errorHandler } from './http/errorHandler';
+import { jsonBody } from './http/jsonBody';
 import { refuse } from './http/refusal';
 import { requestLog } from './http/requestLog';
 import { addInvitationRoutes } from './invitations/routes';
@@ -30,7 +31,7 @@ export function createApp(context: Context, middleware: RequestHandler[]): Expre
   const app = express();
   app.set('trust proxy', settings.trustProxy);
   app.set('etag', false);
-  app.use(requestLog(log), helmet(), noStore, ...middleware, express.json({ limit: '100kb' }));
+  app.use(requestLog(log), helmet(), noStore, ...middleware, jsonBody);
 
   app.get('/health', async (_req, res) => {
     await db.run('SELECT 1').catch((cause) => {

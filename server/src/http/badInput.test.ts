@@ -24,6 +24,21 @@ test('a body that is not sent as JSON is refused', async () => {
   });
 });
 
+test('broken JSON is named as the cause', async () => {
+  expect(await postRaw('{"title": "Lab moved",}')).toMatchObject({
+    message: 'The request is not valid JSON.',
+  });
+});
+
+test('text in a Windows encoding is refused rather than posted with letters missing', async () => {
+  const draft = JSON.stringify(await staff.draft({ title: 'Café closed' }));
+
+  expect(await postRaw(Buffer.from(draft, 'latin1'))).toMatchObject({
+    status: 400,
+    message: 'The request must be encoded as UTF-8.',
+  });
+});
+
 test('a body over 100 KB is refused', async () => {
   const refusal = await refusalOf(staff.postNotice({ body: 'x'.repeat(103_000) }));
 

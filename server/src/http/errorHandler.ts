@@ -16,6 +16,9 @@ export function asRefusal(error: unknown): Refusal {
     return refuse('invalid_input', error.issues[0]?.message ?? 'The request is not valid.');
   }
   if (statusOf(error) === 413) return refuse('too_large', 'The request is too large.');
+  if (statusOf(error) === 400 && error instanceof SyntaxError) {
+    return refuse('invalid_input', 'The request is not valid JSON.');
+  }
   if (statusOf(error) < 500) return refuse('invalid_input', "The request couldn't be read.");
   if (isMissingReference(error)) return refuse('not_found', 'That no longer exists.');
   if (isDatabaseOutage(error) || isDeadlock(error)) {

@@ -14,6 +14,12 @@ describe('the board', () => {
     expect(titlesOf(await student.board())).toEqual(['Newer', 'Older']);
   });
 
+  test('takes a blank space, search or cursor as none', async () => {
+    const { student, notice } = await boardWithNotice();
+
+    expect(await student.board({ space: '', q: '', cursor: '' })).toEqual([notice]);
+  });
+
   test('shows staff one space, or all of them', async () => {
     const { staff } = await boardWithNotice({ title: 'For UG', spaces: ['ug'] });
 

@@ -14,6 +14,15 @@ test('a reaction answers with the notice as it now stands', async () => {
   });
 });
 
+test.for([
+  ['\u2764', '❤️'],
+  ['👍\ufe0f', '👍'],
+])("a keyboard's other spelling of %s is the same reaction", async ([typed, emoji]) => {
+  const { student, notice } = await boardWithNotice();
+
+  expect(await student.react(notice, typed)).toMatchObject({ myReaction: emoji });
+});
+
 test.each([
   ['repeating a reaction counts once', '👍', { '👍': 1 }],
   ['a second reaction replaces the first', '✅', { '✅': 1 }],
