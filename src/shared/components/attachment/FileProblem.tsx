@@ -36,6 +36,7 @@ export function FileProblem({ message, isOffline, onRetry, onOpenElsewhere }: Pr
             icon="retry"
             label={t('common.retry')}
             onPress={onRetry}
+            style={styles.button}
           />
         )}
         {onOpenElsewhere && (
@@ -44,7 +45,7 @@ export function FileProblem({ message, isOffline, onRetry, onOpenElsewhere }: Pr
             variant="outline"
             label={t('attachment.openElsewhere')}
             onPress={onOpenElsewhere}
-            style={styles.long}
+            style={styles.button}
           />
         )}
       </View>
@@ -60,5 +61,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.small,
   },
-  long: { flexShrink: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -10,6 +10,9 @@ import { Text } from '../Text';
 /** How far a screen reader's swipe moves. */
 const STEP_SEC = 10;
 
+/** To the nearest second, as the length on the notice's card is. */
+const formatTime = (seconds: number) => formatDuration(Math.round(seconds));
+
 interface Props {
   elapsed: number;
   length: number;
@@ -20,7 +23,7 @@ export function SeekBar({ elapsed, length, onSeek }: Props) {
   const { t } = useTranslation();
   // While a finger is on the thumb, playback must not pull it away.
   const [drag, setDrag] = useState<{ from: number; to: number } | null>(null);
-  const times = { elapsed: formatDuration(drag?.to ?? elapsed), length: formatDuration(length) };
+  const times = { elapsed: formatTime(drag?.to ?? elapsed), length: formatTime(length) };
 
   async function drop(seconds: number) {
     await onSeek(seconds);

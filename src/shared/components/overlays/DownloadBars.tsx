@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { useCacheIndex } from '../../../store/cacheIndex';
-import { useHandOverStore, type HandOver } from '../../../store/handOvers';
+import { useHandOverStore } from '../../../store/handOvers';
+import { useDebounced } from '../../hooks/useDebounced';
 import { colors, kindTones, shadows, spacing } from '../../theme';
 import { formatProgress } from '../../utils/fileSize';
 import { Card } from '../Card';
@@ -10,41 +12,50 @@ import { Text } from '../Text';
 import { TextLink } from '../TextLink';
 import { TintedIcon } from '../TintedIcon';
 
+/** So that a quick download flashes nothing, and a double tap cannot land on Cancel. */
+const SHOW_AFTER_MS = 300;
+
 /** One for each Download or Share that is waiting for its file. */
 export function DownloadBars() {
-  const handOvers = useHandOverStore((state) => state.handOvers);
-  return Object.entries(handOvers).map(([fileKey, job]) => <DownloadBar key={fileKey} {...job} />);
+  const fileKeys = useHandOverStore(useShallow(({ handOvers }) => Object.keys(handOvers)));
+  const shownKeys = useDebounced(fileKeys, SHOW_AFTER_MS);
+  return shownKeys.map((fileKey) => <DownloadBar key={fileKey} fileKey={fileKey} />);
 }
 
-function DownloadBar({ attachment, fraction: ownFraction, cancel }: HandOver) {
+function DownloadBar({ fileKey }: { fileKey: string }) {
   const { t } = useTranslation();
-  const { fileKey, kind, name, sizeBytes } = attachment;
+  const handOver = useHandOverStore(({ handOvers }) => handOvers[fileKey]);
   const cached = useCacheIndex(({ files }) => files[fileKey]);
   const cacheFraction = cached?.status === 'downloading' ? cached.fraction : null;
-  const fraction = ownFraction ?? cacheFraction;
-  if (fraction === null) return null;
+  const fraction = handOver?.fraction ?? cacheFraction;
+  if (!handOver || fraction === null) return null;
 
+  const { kind, name, sizeBytes } = handOver.attachment;
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
         <TintedIcon icon={kind} tone={kindTones[kind]} square />
         <View style={styles.words}>
-          <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="bodyStrong" color={colors.white} numberOfLines={1} ellipsizeMode="middle">
             {name}
           </Text>
-          <Text variant="detail" color={colors.muted}>
+          <Text variant="detail" color={colors.white}>
             {formatProgress(fraction, sizeBytes)}
           </Text>
         </View>
-        <TextLink label={t('common.cancel')} onPress={cancel} />
+        <TextLink
+          label={t('common.cancel')}
+          color={colors.actionOnDark}
+          onPress={handOver.cancel}
+        />
       </View>
-      <ProgressBar fraction={fraction} label={t('attachment.downloading', { name })} />
+      <ProgressBar onDark fraction={fraction} label={t('attachment.downloading', { name })} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 1, borderColor: colors.line, boxShadow: shadows.raised },
+  card: { backgroundColor: colors.text, boxShadow: shadows.raised },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   words: { flex: 1 },
 });
