@@ -11,7 +11,7 @@ import { NoticePreview } from './NoticePreview';
 import { useNoticeFile, type NoticeWithFile } from './useNoticeFile';
 
 /** With less room than this beside it, the button goes under the name. */
-const NARROWEST_NAME = 170;
+const NARROWEST_NAME = 160;
 
 export function AttachmentBlock({ notice }: { notice: NoticeWithFile }) {
   const { t } = useTranslation();

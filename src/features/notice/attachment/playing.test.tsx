@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
-import { followLink, goOffline, sample, see, tap } from '../../../../dev/testing/app';
+import { goOffline, physics, sample, see, tap } from '../../../../dev/testing/app';
 import { exitFullscreen } from '../../../../dev/testing/jest/players';
-import { goBack } from '../../../../dev/testing/reading';
+import { goBack, openLiveAppAs, openNotice } from '../../../../dev/testing/reading';
 import { device } from '../../../shared/device';
 import { holdDownloads, player, studentOpens, studentReads, tooLargeToKeep } from './testing';
 
@@ -100,9 +100,14 @@ describe('audio', () => {
   });
 
   test('pauses when another screen covers it', async () => {
-    const { staff } = await studentListens();
+    const { staff } = await physics();
+    await openLiveAppAs(staff);
+    await openNotice(await staff.post({ file: sample('voice.m4a') }));
+    await tap('Play');
+    await expectPlayer({ playing: true });
 
-    await followLink(`pinweek://join/${await staff.joinCode('pg')}`);
+    await tap('Actions for this notice');
+    await userEvent.press(await screen.findByText('Edit'));
 
     await expectPlayer({ playing: false });
     expect(player().isReleased).toBe(false);

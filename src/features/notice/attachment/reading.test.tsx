@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { processColor } from 'react-native';
 import {
   goOffline,
   goOnline,
@@ -25,7 +26,7 @@ import {
 } from './testing';
 
 const timetable = sample('timetable.pdf');
-const damagedPdf = { name: 'Damaged.pdf', bytes: timetable.bytes.subarray(0, 200) };
+const damagedPdf = { name: 'Damaged.pdf', bytes: Buffer.from('%PDF-1.7\n') };
 const openFullScreen = () => tap(/full screen/);
 
 async function threePagePdf(name) {
@@ -183,7 +184,7 @@ describe('an image', () => {
 
     await openFullScreen();
 
-    expect(picture()).toHaveStyle({ backgroundColor: '#FFFFFF' });
+    expect(picture()).toHaveProp('backgroundColor', processColor('white'));
   });
 
   test('keeps its shape full screen', async () => {
