@@ -1,25 +1,33 @@
 import type { Actor } from '@pinweek/contract';
+import { inBatches } from '../db/batching';
 import type { Db } from '../db/database';
-import { FROM_READERS_NOTICE, readerAndNotice, requireLive } from './visibility';
+import { FROM_READERS_NOTICE, requireLive } from './visibility';
 
-/**
- * Checks, records and counts in one statement, since a whole department does this at once.
- * Resolves to whether it counted: a repeat does not, nor do staff, who have no space.
- */
-export async function recordEngagement(
-  db: Db,
-  reader: Actor,
-  noticeId: string,
-  kind: 'view' | 'download',
-): Promise<boolean> {
+interface Engagement {
+  reader: Actor;
+  noticeId: string;
+  kind: 'view' | 'download';
+}
+
+/** Readers from one space have the same rights, so one check and one answer serve them all. */
+function batchKey({ reader, noticeId, kind }: Engagement) {
+  return `${kind} ${noticeId} ${reader.departmentId} ${reader.space}`;
+}
+
+/** Locking the users skips an account that is being deleted, which would fail the whole batch. */
+async function recordBatch(db: Db, batch: [Engagement, ...Engagement[]]) {
+  const [{ reader, noticeId, kind }] = batch;
+  const readerIds = batch.map((engagement) => engagement.reader.id);
   const row = await db.first<{ isLive: boolean; counted: boolean }>(
     `WITH notice AS (
        SELECT n.id, is_live(n) AS "isLive" ${FROM_READERS_NOTICE}
+     ), students AS (
+       SELECT id FROM users WHERE id = ANY ($1) AND $3 IS NOT NULL ORDER BY id FOR KEY SHARE
      ), recorded AS (
        INSERT INTO engagements AS e (notice_id, user_id, viewed, downloaded, first_view_at)
-       SELECT id, $1, $5, $6, CASE WHEN $5 THEN now() END
-       FROM notice
-       WHERE "isLive" AND $3 IS NOT NULL
+       SELECT notice.id, students.id, $5, $6, CASE WHEN $5 THEN now() END
+       FROM notice, students
+       WHERE "isLive"
        ON CONFLICT (user_id, notice_id) DO UPDATE
        SET viewed = e.viewed OR excluded.viewed,
            downloaded = e.downloaded OR excluded.downloaded,
@@ -28,7 +36,16 @@ export async function recordEngagement(
        RETURNING 1
      )
      SELECT "isLive", EXISTS (SELECT FROM recorded) AS counted FROM notice`,
-    [...readerAndNotice(reader, noticeId), kind === 'view', kind === 'download'],
+    [readerIds, reader.departmentId, reader.space, noticeId, kind === 'view', kind === 'download'],
   );
   return requireLive(row).counted;
+}
+
+/**
+ * A whole department views a notice at once, and every commit holds the notice's row until the
+ * disk answers. So views share commits. The recorder resolves once its commit is through, to
+ * whether the counts moved: a repeat does not move them, nor do staff, who have no space.
+ */
+export function createEngagementRecorder(db: Db): (engagement: Engagement) => Promise<boolean> {
+  return inBatches((batch) => recordBatch(db, batch), batchKey);
 }

@@ -5,12 +5,13 @@ import type { Context } from '../context';
 import { deleteDiscardedFiles } from '../files/cleanUp';
 import { idParam } from '../http/params';
 import { readBoardJson } from './board';
-import { recordEngagement } from './engagement';
+import { createEngagementRecorder } from './engagement';
 import { deleteNotice, editNotice, postNotice } from './posting';
 import { findVisibleNotice, lockVisibleNotice } from './visibility';
 
 export function addNoticeRoutes(router: IRouter, context: Context): void {
   const { db, countsChanged } = context;
+  const recordEngagement = createEngagementRecorder(db);
 
   router.get('/notices', async (req, res) => {
     const member = requireMember(req);
@@ -52,7 +53,7 @@ export function addNoticeRoutes(router: IRouter, context: Context): void {
   for (const kind of ['view', 'download'] as const) {
     router.post(`/notices/:id/${kind}`, async (req, res) => {
       const noticeId = idParam(req);
-      const counted = await recordEngagement(db, callerOf(req), noticeId, kind);
+      const counted = await recordEngagement({ reader: callerOf(req), noticeId, kind });
       if (counted) countsChanged(noticeId);
       res.sendStatus(204);
     });
