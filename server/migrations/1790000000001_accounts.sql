@@ -30,7 +30,8 @@ CREATE TABLE users (
   CONSTRAINT exactly_the_students_of_a_department_have_a_space
     CHECK ((space IS NOT NULL) = (department_id IS NOT NULL AND role = 'student'))
 );
-CREATE INDEX users_by_space ON users (department_id, space, folded_name, id);
+CREATE INDEX users_by_space ON users (department_id, space);
+CREATE INDEX users_by_name ON users (department_id, coalesce(space, 'staff'), folded_name, id);
 
 -- One row an address, with or without an account. The limits on sign-in are counted here.
 CREATE TABLE sign_in_codes (

@@ -6,14 +6,10 @@ import {
   type NewComment,
 } from '@pinweek/contract';
 import type { Db } from '../db/database';
-import { PAGE_QUERY_LIMIT, readCursor, toPage } from '../http/paging';
+import { LIMIT_TO_A_PAGE, readCursor, toPage } from '../http/paging';
 import { COMMENT_COLUMNS } from './columns';
 
-/**
- * The status test is the contract's `canSeeComment`, made here so that every page is full.
- * The limit is a subquery so that PostgreSQL walks the index and stops. Told the number, it
- * expects an average notice to fit in one page, and sorts all of a busy one's comments.
- */
+/** The status test is the contract's `canSeeComment`, made here so that every page is full. */
 export async function readComments(
   db: Db,
   reader: Actor,
@@ -28,7 +24,7 @@ export async function readComments(
        AND (c.created_at, c.id)
          < (coalesce((SELECT created_at FROM comments WHERE id = $4), 'infinity'), $4)
      ORDER BY c.created_at DESC, c.id DESC
-     LIMIT (SELECT ${PAGE_QUERY_LIMIT})`,
+     ${LIMIT_TO_A_PAGE}`,
     [reader.id, isStaffMember(reader), noticeId, readCursor(cursor)],
   );
   const { rows, nextCursor } = toPage(found);

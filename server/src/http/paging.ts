@@ -1,8 +1,12 @@
 import { idSchema, PAGE_SIZE } from '@pinweek/contract';
 import { refuse } from './refusal';
 
-/** A query asks for one row more than a page, to learn whether another page follows. */
-export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
+/**
+ * Asks for one row more than a page, to learn whether another page follows. It is a subquery so
+ * that PostgreSQL walks the index and stops. Told the number, it expects an average list to fit in
+ * one page, and reads and sorts all of a long one.
+ */
+export const LIMIT_TO_A_PAGE = `LIMIT (SELECT ${PAGE_SIZE + 1})`;
 
 /** The cursor is the id of the page's last row. */
 export function toPage<Row extends { id: string }>(found: Row[]) {

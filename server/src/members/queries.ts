@@ -1,7 +1,7 @@
 import type { Member, MemberListQuery, MemberPage } from '@pinweek/contract';
 import type { Db } from '../db/database';
 import { searchPatterns } from '../db/searchPatterns';
-import { PAGE_QUERY_LIMIT, readCursor, toPage } from '../http/paging';
+import { LIMIT_TO_A_PAGE, readCursor, toPage } from '../http/paging';
 import { refuse } from '../http/refusal';
 
 const MEMBER_COLUMNS = `
@@ -23,7 +23,7 @@ export async function listMembers(
        AND ($4::uuid IS NULL
          OR (u.folded_name, u.id) > (SELECT folded_name, id FROM users WHERE id = $4))
      ORDER BY u.folded_name, u.id
-     LIMIT ${PAGE_QUERY_LIMIT}`,
+     ${LIMIT_TO_A_PAGE}`,
     [departmentId, query.group, searchPatterns(query.q), readCursor(query.cursor)],
   );
   const { rows, nextCursor } = toPage(found);

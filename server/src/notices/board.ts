@@ -1,7 +1,7 @@
-import type { Actor, NoticeListQuery } from '@pinweek/contract';
+import { PAGE_SIZE, type Actor, type NoticeListQuery } from '@pinweek/contract';
 import type { Db } from '../db/database';
 import { searchPatterns } from '../db/searchPatterns';
-import { PAGE_QUERY_LIMIT, readCursor, toPage } from '../http/paging';
+import { LIMIT_TO_A_PAGE, readCursor } from '../http/paging';
 import { refuse } from '../http/refusal';
 import { NOTICE_COLUMNS } from './columns';
 
@@ -9,7 +9,7 @@ import { NOTICE_COLUMNS } from './columns';
 const NO_NOTICE = '00000000-0000-0000-0000-000000000000';
 
 /**
- * A `NoticePage` as JSON text. PostgreSQL writes each notice, and it reaches the phone unparsed:
+ * A `NoticePage` as JSON text. PostgreSQL writes all of it, and it reaches the phone unparsed:
  * this is the busiest read, and parsing it only to write it again would be most of its cost.
  */
 export async function readBoardJson(
@@ -24,10 +24,12 @@ export async function readBoardJson(
 
   const patterns = query.q ? searchPatterns(query.q) : null;
   const cursor = readCursor(query.cursor) ?? NO_NOTICE;
-  // With the filters in coalesce() and the limit a parameter, PostgreSQL plans to walk the index
-  // and stop at a page. Otherwise it expects few matches, and reads and sorts the whole board.
-  const found = await db.rows<{ id: string; json: string }>(
-    `SELECT notice.id, row_to_json(notice)::text AS json
+  // With the filters in coalesce(), PostgreSQL expects many matches, and so walks the index.
+  const page = await db.one<{ json: string }>(
+    `SELECT json_build_object(
+       'notices', coalesce((array_agg(notice))[:${PAGE_SIZE}], '{}'),
+       'nextCursor', CASE WHEN count(*) > ${PAGE_SIZE} THEN (array_agg(id))[${PAGE_SIZE}] END
+     )::text AS json
      FROM (
        SELECT ${NOTICE_COLUMNS}
        FROM notices n
@@ -36,12 +38,9 @@ export async function readBoardJson(
          AND (n.created_at, n.id)
            < (coalesce((SELECT created_at FROM notices WHERE id = $5), 'infinity'), $5)
        ORDER BY n.created_at DESC, n.id DESC
-       LIMIT $6
+       ${LIMIT_TO_A_PAGE}
      ) notice`,
-    [reader.id, reader.departmentId, space, patterns, cursor, PAGE_QUERY_LIMIT],
+    [reader.id, reader.departmentId, space, patterns, cursor],
   );
-
-  const { rows, nextCursor } = toPage(found);
-  const notices = rows.map((row) => row.json).join(',');
-  return `{"notices":[${notices}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  return page.json;
 }
