@@ -1,11 +1,12 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { startJobs } from './jobs';
-import { age, boardWithNotice, context, storedTextOf } from './testing';
+import { age, boardWithNotice, context, missJobTurns, storedTextOf } from './testing';
 
 afterEach(() => vi.useRealTimers());
 
 /** Starts the jobs, makes a change after their first run, and lets the minutes pass. */
 async function runJobsFor(minutes, change, jobContext = context) {
+  await missJobTurns();
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'Date'] });
   const jobs = await startJobs(jobContext);
   await change();

@@ -2,6 +2,7 @@ import { Cron } from 'croner';
 import { deleteIdleSignInCodes } from './auth/codeQueries';
 import { deleteLapsedSessions } from './auth/sessions';
 import type { Context } from './context';
+import type { Db } from './db/database';
 import { sweepFiles } from './files/cleanUp';
 import { expireNotices } from './notices/expiry';
 import { rebuildSummaries } from './summary/summary';
@@ -9,9 +10,11 @@ import { rebuildSummaries } from './summary/summary';
 interface Job {
   name: string;
   schedule: string;
-  /** Must be safe to run on several servers at once. */
   run(context: Context): Promise<void>;
 }
+
+/** Servers in different time zones must agree on when a job is due. */
+const IN_UTC = { timezone: 'UTC' };
 
 const JOBS: Job[] = [
   { name: 'expiry', schedule: '*/15 * * * *', run: expireNotices },
@@ -21,19 +24,42 @@ const JOBS: Job[] = [
   { name: 'idle sign-in codes', schedule: '@hourly', run: ({ db }) => deleteIdleSignInCodes(db) },
 ];
 
-/** Runs each job now and then on its schedule, one at a time. A failed one waits for its next turn. */
+/** A turn lasts until the job is next due. Of all the servers, the first to ask for it gets it. */
+async function claimTurn(db: Db, job: Job, nextDue: Date | null) {
+  const claimed = await db.run(
+    `INSERT INTO job_turns (job, next_due) VALUES ($1, $2)
+     ON CONFLICT (job) DO UPDATE SET next_due = excluded.next_due
+     WHERE job_turns.next_due <> excluded.next_due`,
+    [job.name, nextDue],
+  );
+  return claimed > 0;
+}
+
+async function takeTurn(context: Context, job: Job) {
+  const nextDue = new Cron(job.schedule, IN_UTC).nextRun();
+  if (!(await claimTurn(context.db, job, nextDue))) return;
+  await job.run(context);
+  context.log.info({ job: job.name, nextDue }, 'Ran a job');
+}
+
+/**
+ * Makes up for missed turns, and then runs each job on its schedule, one at a time. A failed one
+ * waits for its next turn.
+ */
 export async function startJobs(context: Context) {
   let lastRun = Promise.resolve();
 
-  function runInTurn(job: Job) {
+  function enqueue(job: Job) {
     lastRun = lastRun
-      .then(() => job.run(context))
+      .then(() => takeTurn(context, job))
       .catch((err) => context.log.error({ err, job: job.name }, 'A job failed'));
     return lastRun;
   }
 
-  await Promise.all(JOBS.map(runInTurn));
-  const timers = JOBS.map((job) => new Cron(job.schedule, { protect: true }, () => runInTurn(job)));
+  await Promise.all(JOBS.map(enqueue));
+  const timers = JOBS.map(
+    (job) => new Cron(job.schedule, { ...IN_UTC, protect: true }, () => enqueue(job)),
+  );
 
   return {
     async close() {

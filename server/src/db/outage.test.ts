@@ -10,6 +10,7 @@ import {
   server,
   signedOut,
 } from '../testing';
+import { startProcess } from '../testing/processes';
 
 const { name } = await db.one(`SELECT current_database() AS name`);
 const admin = new pg.Client(context.settings.databaseUrl.replace(name, 'postgres'));
@@ -90,4 +91,15 @@ test('sockets are dropped so that phones refetch, and then hear again', async ()
   const after = await eventually(student.listen);
   await staff.postNotice();
   expect(await after.allHeard()).toMatchObject([{ type: 'notice.created' }]);
+});
+
+test('a server process lives through an outage', async () => {
+  const [{ student }, production] = await Promise.all([emptyBoard(), startProcess()]);
+  const phone = student.through(production);
+
+  await takeDatabaseDown();
+  expect(await refusalOf(phone.board())).toMatchObject({ status: 503 });
+  await bringDatabaseBack();
+
+  expect(await phone.board()).toEqual([]);
 });

@@ -2,10 +2,15 @@ import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { age, emptyBoard, filesDir, newDepartment, refusalOf, signedOut } from '../testing';
+import { LARGEST_FILE_IN_MEMORY } from './recentFiles';
 import { fetchFile } from './testing/disk';
-import { PLACE, sample } from './testing/samples';
+import { PLACE, sample, sampleOfSize } from './testing/samples';
 
 const PDF = sample('timetable.pdf');
+const SMALL_AND_LARGE = [
+  ['small', PDF],
+  ['large', sampleOfSize('timetable.pdf', LARGEST_FILE_IN_MEMORY + 1)],
+];
 
 async function boardWithFile(name, bytes) {
   const board = await emptyBoard();
@@ -18,12 +23,12 @@ function savedName({ headers }) {
   return encoded ? decodeURIComponent(encoded[1]) : disposition.match(/filename="(.+)"/)[1];
 }
 
-test("a notice's reader gets its file, with a safe type and no caching", async () => {
-  const { student, notice } = await boardWithFile('page.html', PDF);
+test.each(SMALL_AND_LARGE)('a %s file comes with a safe type and no caching', async (_, pdf) => {
+  const { student, notice } = await boardWithFile('page.html', pdf);
 
   const { bytes, headers } = await fetchFile(student, notice);
 
-  expect(bytes.equals(PDF)).toBe(true);
+  expect(bytes.equals(pdf)).toBe(true);
   expect(headers).toMatchObject({
     'content-type': 'application/pdf',
     'x-content-type-options': 'nosniff',
@@ -113,8 +118,18 @@ test('a file expires with its notice, before any job has run', async () => {
   expect(await fetchFile(student, notice)).toMatchObject({ status: 410 });
 });
 
-test('a file missing from the volume is an outage, so that phones keep the notice', async () => {
-  const { student, notice } = await boardWithFile();
+test('a file that was just downloaded goes with its notice all the same', async () => {
+  const { staff, student, notice } = await boardWithFile();
+  await fetchFile(student, notice);
+
+  await staff.deleteNotice(notice);
+
+  expect(await fetchFile(student, notice)).toMatchObject({ status: 404 });
+});
+
+// A 404 would make phones forget the notice.
+test.each(SMALL_AND_LARGE)('a %s file missing from the volume is an outage', async (_, pdf) => {
+  const { student, notice } = await boardWithFile('Notes.pdf', pdf);
 
   await rm(join(filesDir, notice.attachment.fileKey));
 

@@ -1,36 +1,19 @@
 import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
-import { request } from 'node:http';
 import { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { fileRefusals, MB } from '@pinweek/contract';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { emptyBoard, refusalOf, server, anotherServer } from '../testing';
 import { watchDisk } from './testing/disk';
-import { sample, sampleOfSize } from './testing/samples';
+import { sampleOfSize } from './testing/samples';
+import { beginUpload } from './testing/uploads';
 
 vi.mock('node:fs/promises', { spy: true });
 
 // The server stops reading an oversized upload, so it would see the sender leave only on a timeout.
 afterAll(() => server.http.closeAllConnections());
-
-/** An upload that has sent the start of a video, and goes on only as the test says. */
-function beginUpload(staff, { through = server, headers = {} } = {}) {
-  const upload = request(`${through.url}/uploads`, {
-    method: 'POST',
-    headers: {
-      authorization: `Bearer ${staff.token}`,
-      'content-type': 'multipart/form-data; boundary=edge',
-      ...headers,
-    },
-  });
-  upload.on('error', () => {});
-  upload.write('--edge\r\nContent-Disposition: form-data; name="file"; filename="a.mp4"\r\n\r\n');
-  upload.write(sample('clip-with-gps.mp4'));
-  onTestFinished(() => upload.destroy());
-  return upload;
-}
 
 function* endlessBytes() {
   while (true) yield Buffer.alloc(MB);

@@ -34,7 +34,7 @@ async function serverWithSmtp(smtpOptions = {}) {
   const mailer = createSmtpMailer({ smtpUrl, from: 'Pinweek <board@example.edu>' });
   const server = await anotherServer({ mailer });
   const requestCode = (email) => httpClient(null, server).post('/auth/request-code', { email });
-  return { server, received, requestCode };
+  return { server, smtp, received, requestCode };
 }
 
 const serverWithBrokenSmtp = () =>
@@ -67,6 +67,16 @@ test("a department's name cannot add a header to an invitation", async () => {
 
 test('a mail server that is down gives a clear refusal', async () => {
   const { requestCode } = await serverWithBrokenSmtp();
+
+  expect(await refusalOf(requestCode(newEmail()))).toMatchObject({
+    status: 503,
+    message: expect.stringContaining("The email couldn't be sent"),
+  });
+});
+
+test('a mail server that has stopped listening gives a clear refusal', async () => {
+  const { smtp, requestCode } = await serverWithSmtp();
+  await once(smtp.server.close(), 'close');
 
   expect(await refusalOf(requestCode(newEmail()))).toMatchObject({
     status: 503,

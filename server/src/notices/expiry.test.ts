@@ -7,6 +7,7 @@ import {
   context,
   db,
   emptyBoard,
+  missJobTurns,
   refusalOf,
   storedTextOf,
 } from '../testing';
@@ -50,9 +51,10 @@ test('readers are still told afterwards that the notice expired', async () => {
   expect(await refusalOf(student.open(notice))).toMatchObject({ status: 410 });
 });
 
-test('it runs when a server starts', async () => {
+test('a missed run is made up for when a server starts', async () => {
   const { notice } = await boardWithNotice();
   await age(notice, '7 days');
+  await missJobTurns();
 
   await anotherServer();
 

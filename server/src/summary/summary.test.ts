@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { expireNotices } from '../notices/expiry';
-import { age, anotherServer, boardWithNotice, context, emptyBoard } from '../testing';
+import { age, anotherServer, boardWithNotice, context, emptyBoard, missJobTurns } from '../testing';
 import { rebuildSummaries } from './summary';
 
 const DAY_MS = 86_400_000;
@@ -95,10 +95,11 @@ test('a deleted notice counts for nothing', async () => {
   expect(noticesIn(summary)).toBe(0);
 });
 
-test('summaries are rebuilt when a server starts', async () => {
+test('a missed recount is made up for when a server starts', async () => {
   const { staff, student } = await emptyBoard();
   await student.get('/summary');
   await staff.postNotice();
+  await missJobTurns();
 
   await anotherServer();
 

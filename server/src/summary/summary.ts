@@ -5,15 +5,7 @@ import type { Db } from '../db/database';
 import { noSuchDepartment } from '../departments/queries';
 import { describeTopNotices, findSummary, storeSummaries } from './queries';
 
-/** The hourly job. While one server is at it, the others skip their turn. */
-export async function rebuildSummaries({ db }: Context): Promise<void> {
-  await db.transaction(async (tx) => {
-    const { isOurTurn } = await tx.one<{ isOurTurn: boolean }>(
-      `SELECT pg_try_advisory_xact_lock(hashtext('summaries')) AS "isOurTurn"`,
-    );
-    if (isOurTurn) await storeSummaries(tx, null);
-  });
-}
+export const rebuildSummaries = ({ db }: Context): Promise<void> => storeSummaries(db, null);
 
 /** A department that is younger than the job's last run gets its first summary here. */
 async function findOrBuildSummary(db: Db, departmentId: string) {

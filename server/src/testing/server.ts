@@ -49,6 +49,9 @@ export const server = await startTestServer();
 export const { context } = server;
 export const { db } = context;
 
+/** Makes it as if no server had been running when the jobs were last due. */
+export const missJobTurns = () => db.run(`UPDATE job_turns SET next_due = now()`);
+
 afterAll(async () => {
   await server.close();
   await database.drop();

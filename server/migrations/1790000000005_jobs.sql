@@ -1,0 +1,7 @@
+-- Up Migration
+
+-- The latest turn of each job that a server has claimed.
+CREATE TABLE job_turns (
+  job      text PRIMARY KEY,
+  next_due timestamptz NOT NULL
+);
