@@ -4,7 +4,7 @@ import { writeFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { fileRefusals, MB } from '@pinweek/contract';
-import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { emptyBoard, refusalOf, server, anotherServer } from '../testing';
 import { watchDisk } from './testing/disk';
 import { sampleOfSize } from './testing/samples';
