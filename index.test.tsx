@@ -17,6 +17,8 @@ jest.mock('expo-share-intent', () => ({
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 
 const mockLoaded = [];
+jest.mock('@shopify/react-native-skia', () => mockLoaded.push('skia'));
+jest.mock('./src/features/scanner/ScannerScreen', () => mockLoaded.push('scanner'));
 jest.mock('react-native-pdf', () => mockLoaded.push('react-native-pdf'));
 jest.mock('react-native-compressor', () => mockLoaded.push('react-native-compressor'));
 
@@ -43,7 +45,7 @@ test('a new phone opens on sign-in', async () => {
   expect(await launch()).toBeOnTheScreen();
 });
 
-test('starting loads neither the PDF view nor the video compressor', async () => {
+test('starting loads no PDF view, video compressor, scanner or Skia', async () => {
   await launch();
 
   expect(mockLoaded).toEqual([]);

@@ -25,6 +25,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 /** A swipe pans what is zoomed, and must not go back. */
 const viewerOptions = { animation: 'fade', gestureEnabled: false } as const;
+
 /** The scanner brings Skia with it, so it is loaded when first opened and not at start-up. */
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- getComponent cannot wait for an import()
 const loadScanner = () => require('../features/scanner/ScannerScreen').ScannerScreen;

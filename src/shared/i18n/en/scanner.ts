@@ -2,7 +2,7 @@ export const scanner = {
   page: 'Page {{number}}',
   pageOf: 'Page {{number}} of {{total}}',
   count: '{{count}} of {{max}} pages',
-  unreadable: "Page {{number}} couldn't be read. Try again, or delete that page.",
+  unreadable: "Page {{number}} couldn't be read. Retry, or delete it.",
   limit: {
     title: 'A scan holds up to {{max}} pages',
     full: 'Delete a page to make room, or post the rest in another notice.',
@@ -11,8 +11,8 @@ export const scanner = {
   },
   leave: {
     title: 'Leave this scan?',
-    message_one: 'Its page is not attached to your notice yet.',
-    message_other: 'Its {{count}} pages are not attached to your notice yet.',
+    message_one: 'Its page is not attached yet.',
+    message_other: 'Its {{count}} pages are not attached yet.',
     keep: 'Keep for later',
     discard: 'Discard scan',
   },
