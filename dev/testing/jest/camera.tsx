@@ -26,6 +26,7 @@ function CameraView({ ref, ...props }) {
 
 export const camera = {
   PermissionStatus,
+  Camera: { requestMicrophonePermissionsAsync: readPermission },
   useCameraPermissions: createPermissionHook({
     getMethod: readPermission,
     requestMethod: readPermission,
