@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { device } from '../../shared/device';
 import type { ScreenProps } from '../../shared/routes';
 import { sweepScanFiles } from '../../shared/scan/storage';
-import { useScanStore } from '../../store/scan';
+import { scanPages, useScanStore } from '../../store/scan';
 import { showErrorToast } from '../../store/toast';
 import { AdjustScreen } from './adjust/AdjustScreen';
 import { CaptureScreen } from './capture/CaptureScreen';
@@ -17,19 +17,27 @@ import { clearScan } from './scan/pages';
 
 const Stack = createNativeStackNavigator<ScannerRoutes>();
 
+/** Counts the pages afresh: a finished PDF may have cleared them since the last render. */
+async function mayLeave(): Promise<boolean> {
+  const count = scanPages().length;
+  if (count === 0) return true;
+
+  const answer = await askHowToLeave(count);
+  if (answer === 'discard') await clearScan().catch(showErrorToast);
+  return answer !== null;
+}
+
 export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
-  const pageCount = useScanStore((state) => state.pages.length);
-  const [isResumed] = useState(pageCount > 0);
+  const hasPages = useScanStore((state) => state.pages.length > 0);
+  const [isResumed] = useState(hasPages);
 
   useEffect(() => {
     importInterruptedPick().catch(showErrorToast);
     return () => void sweepScanFiles().catch(device().reportError);
   }, []);
 
-  usePreventRemove(pageCount > 0, async ({ data }) => {
-    const answer = await askHowToLeave(pageCount);
-    if (answer === 'discard') await clearScan().catch(showErrorToast);
-    if (answer) navigation.dispatch(data.action);
+  usePreventRemove(hasPages, async ({ data }) => {
+    if (await mayLeave()) navigation.dispatch(data.action);
   });
 
   return (

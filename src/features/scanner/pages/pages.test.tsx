@@ -7,6 +7,7 @@ import {
   staffWithPages,
   tapInGrid,
 } from '../testing/steps';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { see, seeNo, tap } from '../../../../dev/testing/app';
@@ -97,6 +98,8 @@ describe('adjusting a page', () => {
     fireEvent(await screen.findByLabelText('Top left corner'), 'layout', {
       nativeEvent: { layout },
     });
+    // Gestures learn of the new size a turn later.
+    await nextTurn();
   }
 
   async function keptPages() {
