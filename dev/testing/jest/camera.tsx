@@ -26,7 +26,6 @@ function CameraView({ ref, ...props }) {
 
 export const camera = {
   PermissionStatus,
-  Camera: { requestMicrophonePermissionsAsync: readPermission },
   useCameraPermissions: createPermissionHook({
     getMethod: readPermission,
     requestMethod: readPermission,
