@@ -6,6 +6,7 @@ import type { ReadyPage } from '../../../store/scan';
 import { showErrorToast } from '../../../store/toast';
 import type { PageEdits } from '../imaging/drawPage';
 import { confirmDiscardingEdits } from '../questions';
+import { findScanPage } from '../scan/pages';
 import { saveEdits } from '../scan/processing';
 
 /** A page's edits while they are tried out. Keeping them closes the screen; leaving asks first. */
@@ -19,7 +20,8 @@ export function useEdits(page: ReadyPage) {
 
   usePreventRemove(!isSuccess && !shallow(edits, page.edits), async ({ data }) => {
     if (isPending) return;
-    if (await confirmDiscardingEdits()) navigation.dispatch(data.action);
+    const wasRetaken = !findScanPage(page.id);
+    if (wasRetaken || (await confirmDiscardingEdits())) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

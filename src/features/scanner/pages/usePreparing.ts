@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { ScanPage } from '../../../store/scan';
 import { showErrorToast } from '../../../store/toast';
-import { pageNumberOf } from '../scan/pages';
+import { findScanPage } from '../scan/pages';
 import { preparePage } from '../scan/processing';
 
 /** Prepares new pages in order. It rests behind another screen, so the camera and corners stay quick. */
@@ -15,8 +15,7 @@ export function usePreparing(pages: ScanPage[]) {
     if (!isFocused || !next) return;
     preparePage(next).catch((error) => {
       setFailedIds((ids) => [...ids, next.id]);
-      const isStillInScan = pageNumberOf(next.id) > 0;
-      if (isStillInScan) showErrorToast(error);
+      if (findScanPage(next.id)) showErrorToast(error);
     });
   }, [isFocused, next]);
 

@@ -16,6 +16,8 @@ function withPageAt(pages: ScanPage[], page: ScanPage, index: number): ScanPage[
   return [...others.slice(0, index), page, ...others.slice(index)];
 }
 
+export const findScanPage = (id: string) => scanPages().find((page) => page.id === id);
+
 export const pageNumberOf = (id: string) => scanPages().findIndex((page) => page.id === id) + 1;
 
 export const replacePage = (id: string, replacement: ScanPage) =>

@@ -3,10 +3,10 @@ import { device } from '../../../shared/device';
 import { t } from '../../../shared/i18n';
 import { withScanFiles } from '../../../shared/scan/storage';
 import { ShownError, throwStorageError } from '../../../shared/utils/errors';
-import { scanPages, type Picture, type ReadyPage, type ScanPage } from '../../../store/scan';
+import type { Picture, ReadyPage, ScanPage } from '../../../store/scan';
 import { findPage, renderPage } from '../imaging';
 import type { PageEdits, PageLimits } from '../imaging/drawPage';
-import { pageNumberOf, replacePage } from './pages';
+import { findScanPage, pageNumberOf, replacePage } from './pages';
 import { saveUpright } from './saveUpright';
 
 const GRID_LIMITS = { longestSide: 600 };
@@ -44,7 +44,7 @@ function throwUnreadable(page: ScanPage, cause: unknown): never {
 /** Finds, straightens and cleans a page, unless that has been done by the time its turn comes. */
 export const preparePage = (asked: ScanPage) =>
   withScanFiles(async (newPath) => {
-    const page = scanPages().find(({ id }) => id === asked.id) ?? asked;
+    const page = findScanPage(asked.id) ?? asked;
     if (page.isReady) return page;
 
     const ready = await makeReady(page, newPath).catch((cause) => throwUnreadable(page, cause));
