@@ -4,12 +4,14 @@ import { registerRootComponent } from 'expo';
 import { AccessibilityInfo } from 'react-native';
 import { installDevice } from '../../src/shared/device';
 import { openBrowserDevice } from './device';
+import { endLongPressesQuietly } from './longPress';
 import { standInForNetwork } from './network';
 
 const locateFile = (name: string) => `/vendor/${name}`;
 
 async function start() {
   standInForNetwork();
+  endLongPressesQuietly();
   // react-native-web lacks the call that moves a screen reader's focus.
   AccessibilityInfo.sendAccessibilityEvent = () => {};
   prepareZXingModule({ overrides: { locateFile } });
