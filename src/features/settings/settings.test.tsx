@@ -85,7 +85,7 @@ test('Clear empties what is saved on this phone', async () => {
   const { staff, ug } = await physics();
   await staff.post({ title: 'Lab moved' });
   await openAppAs(ug);
-  await tap(/^(?!More).*Lab moved/);
+  await tap(/^(?!Actions).*Lab moved/);
   await see(/^Expires/);
   await tap('Back');
   await tap('Settings', 'tab');
