@@ -52,6 +52,15 @@ describe('making the PDF', () => {
     await scanIsAttached();
   });
 
+  test('a page that cannot be read is named, and never silently left out', async () => {
+    await staffWithPages('one', 'damage');
+
+    await tap('Done');
+
+    await see("The PDF wasn't made");
+    await see(/Page 2 couldn't be read/);
+  });
+
   test('one over the size limit is refused, and the pages stay', async () => {
     await staffWithPages('one', 'two');
     const tooLarge = paddedTo(25 * MB + 1, sample('timetable.pdf'));

@@ -25,7 +25,7 @@ export function Magnifier({ uri, corners, size, focus }: Props) {
   const side = centre.x < 0.5 ? styles.onRight : styles.onLeft;
 
   return (
-    <View aria-hidden testID="magnifier" style={[styles.lens, side, { opacity: focus ? 1 : 0 }]}>
+    <View aria-hidden style={[styles.lens, side, { opacity: focus ? 1 : 0 }]}>
       <Image
         source={uri}
         cachePolicy="none"

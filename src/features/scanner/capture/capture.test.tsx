@@ -12,7 +12,7 @@ import {
   temporaryFiles,
 } from '../testing/steps';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getPendingResultAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { returnToApp, see, setCameraAccess, tap } from '../../../../dev/testing/app';
 import { device } from '../../../shared/device';
 import { imaging } from '../testing/standIns';
@@ -86,7 +86,7 @@ test('with the camera refused, Settings is offered and photos can still be impor
 test('the camera starts on return from allowing it in Settings', async () => {
   setCameraAccess('refusedForGood');
   await staffScanning();
-  await see('Pinweek needs the camera to scan');
+  await see('Scanning needs the camera');
 
   setCameraAccess('allowed');
   await returnToApp();
@@ -125,6 +125,15 @@ test('an import past the limit keeps the first 30 photos, and says so', async ()
   await tap('OK');
   expect(await printedWords()).toEqual(numbered(30));
   expect(temporaryFiles()).toEqual([]);
+});
+
+test('a gallery that cannot fetch its photos is explained', async () => {
+  await staffScanning();
+  launchImageLibraryAsync.mockRejectedValueOnce(new Error('Cannot load representation.'));
+
+  await tap('Import photos');
+
+  await see(/Those photos couldn't be fetched/);
 });
 
 test('photos picked while Android had closed the app join the scan', async () => {

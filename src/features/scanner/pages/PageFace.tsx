@@ -1,11 +1,10 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Pill } from '../../../shared/components/Pill';
 import { Text } from '../../../shared/components/Text';
 import { TintedIcon } from '../../../shared/components/TintedIcon';
 import { device } from '../../../shared/device';
-import { colors } from '../../../shared/theme';
+import { colors, tones } from '../../../shared/theme';
 import type { ScanPage } from '../../../store/scan';
 import { styles } from './pages.styles';
 
@@ -22,7 +21,11 @@ export function PageFace({ page, hasFailed }: { page: ScanPage; hasFailed: boole
           cachePolicy="none"
           style={StyleSheet.absoluteFill}
         />
-        {page.needsLook && <Pill label={t('scanner.pages.needsLook')} tone="amber" />}
+        {page.needsLook && (
+          <Text variant="pill" color={tones.amber.color} centered style={styles.mark}>
+            {t('scanner.pages.needsLook')}
+          </Text>
+        )}
       </View>
     );
   }

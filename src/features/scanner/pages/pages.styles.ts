@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, shadows, sizes, spacing } from '../../../shared/theme';
+import { colors, radius, shadows, sizes, spacing, tones } from '../../../shared/theme';
 
 export const styles = StyleSheet.create({
   grid: { gap: spacing.gap, padding: spacing.page },
@@ -21,6 +21,14 @@ export const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     padding: spacing.tight,
     pointerEvents: 'none',
+  },
+  // Like a `Pill`, but large text wraps in it.
+  mark: {
+    paddingHorizontal: 10,
+    paddingVertical: spacing.tight,
+    borderRadius: radius.inset,
+    overflow: 'hidden',
+    backgroundColor: tones.amber.tint,
   },
   blankFace: {
     flex: 1,
