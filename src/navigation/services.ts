@@ -6,7 +6,7 @@ import { useFirstCodes } from '../features/department/create/useFirstCodes';
 import { useInvitationOffers } from '../features/department/invitations/useInvitationOffers';
 import { useFollowJoinLink, useKeepJoinLinks } from '../features/department/join/joinLinks';
 import { useMembershipNews } from '../features/department/useMembershipNews';
-import { useAccountSync } from '../shared/hooks/useAccount';
+import { useAccountSync, useFinishSignOut } from '../shared/hooks/useAccount';
 import { useLiveComments } from '../shared/hooks/useComments';
 import { useConnectionWatch } from '../shared/hooks/useConnectionWatch';
 import { useLiveDepartment } from '../shared/hooks/useDepartment';
@@ -23,6 +23,7 @@ import { useSocket } from '../shared/hooks/useSocket';
 /** Signed in or not. Unlike the others, it cannot navigate. */
 export function AppServices() {
   useConnectionWatch();
+  useFinishSignOut();
   usePushDelivery();
   useKeepJoinLinks();
   useKeepShares();

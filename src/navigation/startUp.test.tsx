@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 import {
   openApp,
   openAppAs,
@@ -39,7 +40,7 @@ test('a token left in the keychain by an earlier install is dropped', async () =
 
   await openApp();
 
-  expect(await device().tokens.read()).toBeNull();
+  await waitFor(async () => expect(await device().tokens.read()).toBeNull());
 });
 
 test('a keychain that cannot be read does not sign the user out', async () => {

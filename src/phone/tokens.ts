@@ -24,8 +24,5 @@ export const tokens: TokenStore = {
     await AsyncStorage.setItem(SIGNED_IN_MARK, 'yes');
   },
 
-  async clear() {
-    await AsyncStorage.removeItem(SIGNED_IN_MARK);
-    await SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS);
-  },
+  clear: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
 };

@@ -1,13 +1,42 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { throwStorageError } from '../shared/utils/errors';
+import { device } from '../shared/device';
+import { t } from '../shared/i18n';
+import { ShownError, throwStorageError } from '../shared/utils/errors';
 import { oneAtATime } from '../shared/utils/oneAtATime';
+import { showToast } from './toast';
 
 interface SavedStoreOptions<State> {
   name: string;
   /** Written beside the state. A release that changes the state's shape raises it and migrates. */
   version: number;
   empty: State;
+}
+
+/** Null if the text is not something that a saved store wrote. */
+function parseSaved(text: string): { version: number; state: object } | null {
+  try {
+    const { version, state } = JSON.parse(text);
+    return version && state ? { version, state } : null;
+  } catch {
+    return null;
+  }
+}
+
+/** A damaged value is dropped, so that the app can start. A later release's is left for it. */
+async function readState(key: string, version: number): Promise<object | null> {
+  const text = await AsyncStorage.getItem(key);
+  if (text === null) return null;
+
+  const saved = parseSaved(text);
+  if (!saved) {
+    device().reportError(new Error('A saved store was damaged.'));
+    showToast(t('common.errors.damaged'));
+    await Promise.allSettled([AsyncStorage.removeItem(key)]);
+    return null;
+  }
+  if (saved.version > version) throw new ShownError(t('common.errors.newerData'));
+  return saved.state;
 }
 
 /**
@@ -27,10 +56,9 @@ export function createSavedStore<State extends object>({
   /** Reads what was saved for an owner, such as an account. Each owner's state is kept apart. */
   const open = (owner = 'phone') =>
     inTurn(async () => {
-      const saved = await AsyncStorage.getItem(keyOf(owner));
-      const state: State = saved ? JSON.parse(saved).state : empty;
+      const saved = await readState(keyOf(owner), version);
       key = keyOf(owner);
-      useStore.setState(state, true);
+      useStore.setState({ ...empty, ...saved }, true);
     });
 
   const save = (change: (state: State) => Partial<State>) =>
@@ -48,8 +76,8 @@ export function createSavedStore<State extends object>({
       useStore.setState(empty, true);
     });
 
-  /** Removes what was saved for an owner who will not be back. Close the store first. */
-  const erase = (owner: string) => inTurn(() => AsyncStorage.removeItem(keyOf(owner)));
+  /** Removes from the disk what was saved for an owner. */
+  const erase = (owner = 'phone') => inTurn(() => AsyncStorage.removeItem(keyOf(owner)));
 
   return Object.assign(useStore, { open, save, close, erase });
 }

@@ -34,7 +34,7 @@ export function AccountSection() {
   }
 
   async function askToSignOut() {
-    if (await confirmSignOut(waitingCount)) signOut().catch(showErrorToast);
+    if (await confirmSignOut(waitingCount)) await signOut();
   }
 
   async function askToDeleteAccount() {

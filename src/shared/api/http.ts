@@ -35,8 +35,10 @@ export function readReply<Body>(reply: { status: number; data: unknown }, token?
   throw error;
 }
 
-async function send<Body>(request: AxiosRequestConfig): Promise<Body> {
-  const token = currentSession()?.token;
+async function send<Body>(
+  request: AxiosRequestConfig,
+  token = currentSession()?.token,
+): Promise<Body> {
   const reply = await axios
     .request({
       ...request,
@@ -46,6 +48,10 @@ async function send<Body>(request: AxiosRequestConfig): Promise<Body> {
       validateStatus: (status) => status > 0,
     })
     .catch(failWithoutReply);
+
+  // Somebody else has signed in meanwhile, and the reply must not reach their screens or storage.
+  const session = currentSession();
+  if (token && session && session.token !== token) throw noReplyError();
   return readReply(reply, token);
 }
 
@@ -53,6 +59,7 @@ async function send<Body>(request: AxiosRequestConfig): Promise<Body> {
 export const http = {
   get: <Body>(url: string, params?: object) => send<Body>({ method: 'GET', url, params }),
   post: <Body = void>(url: string, data: object = {}) => send<Body>({ method: 'POST', url, data }),
+  postAs: (token: string, url: string) => send<void>({ method: 'POST', url, data: {} }, token),
   put: <Body = void>(url: string, data: object) => send<Body>({ method: 'PUT', url, data }),
   patch: <Body>(url: string, data: object) => send<Body>({ method: 'PATCH', url, data }),
   delete: <Body = void>(url: string, data?: object) => send<Body>({ method: 'DELETE', url, data }),

@@ -1,16 +1,22 @@
 import { Component, type ReactNode } from 'react';
 import { device } from '../device';
 import { t } from '../i18n';
+import { ShownError } from '../utils/errors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
-/** Shows a way back when rendering or starting fails. React offers this to class components only. */
-export class RecoveryBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
-  state = { hasFailed: false };
+interface State {
+  /** Null until something fails. */
+  message: string | null;
+}
 
-  static getDerivedStateFromError() {
-    return { hasFailed: true };
+/** Shows a way back when rendering or starting fails. React offers this to class components only. */
+export class RecoveryBoundary extends Component<{ children: ReactNode }, State> {
+  state: State = { message: null };
+
+  static getDerivedStateFromError(error: unknown): State {
+    return { message: error instanceof ShownError ? error.message : t('common.recovery.message') };
   }
 
   componentDidCatch(error: unknown) {
@@ -18,7 +24,7 @@ export class RecoveryBoundary extends Component<{ children: ReactNode }, { hasFa
   }
 
   render() {
-    if (!this.state.hasFailed) return this.props.children;
+    if (!this.state.message) return this.props.children;
 
     return (
       <Screen>
@@ -26,12 +32,12 @@ export class RecoveryBoundary extends Component<{ children: ReactNode }, { hasFa
           icon="error"
           tone="red"
           title={t('common.recovery.title')}
-          message={t('common.recovery.message')}
+          message={this.state.message}
         >
           <Button
             label={t('common.recovery.action')}
             icon="retry"
-            onPress={() => this.setState({ hasFailed: false })}
+            onPress={() => this.setState({ message: null })}
           />
         </EmptyState>
       </Screen>

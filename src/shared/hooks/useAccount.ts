@@ -2,21 +2,23 @@ import type { User } from '@pinweek/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { currentSession } from '../../store/session';
-import { showToast } from '../../store/toast';
+import { showErrorToast, showToast } from '../../store/toast';
 import { tokenRefused } from '../api/http';
 import { queryClient } from '../api/queryClient';
 import { refreshQueries } from '../api/refreshQueries';
+import { device } from '../device';
 import { t } from '../i18n';
+import { deleteMe, fetchMe, requestCode, updateMe, verifyCode } from '../services/account';
 import {
-  deleteMe,
-  fetchMe,
-  requestCode,
-  revokeToken,
-  updateMe,
-  verifyCode,
-} from '../services/account';
-import { beginSession, endSession, updateSessionUser } from '../session';
+  beginSession,
+  endSession,
+  finishSignOut,
+  giveUpSession,
+  updateSessionUser,
+} from '../session';
 import { eraseAccountData } from '../session/accountData';
+import { useOnForeground } from './useOnForeground';
+import { useOnReconnect } from './useOnReconnect';
 import { useServerEvent } from './useServerEvent';
 
 const ME = ['me'];
@@ -47,10 +49,16 @@ export function useUpdateProfile() {
   return useUserMutation(updateMe);
 }
 
-/** Signs out at once, with or without a connection: the phone forgets its token either way. */
-export async function signOut(): Promise<void> {
-  void Promise.allSettled([revokeToken()]);
-  await endSession();
+/** Works with or without a connection, and shows its own error. */
+export const signOut = () => giveUpSession().catch(showErrorToast);
+
+const tellOfSignOut = () => void finishSignOut().catch(device().reportError);
+
+/** A sign-out made offline reaches the server at the next contact. */
+export function useFinishSignOut(): void {
+  useEffect(tellOfSignOut, []);
+  useOnReconnect(tellOfSignOut);
+  useOnForeground(tellOfSignOut);
 }
 
 export function useDeleteAccount(userId: string) {

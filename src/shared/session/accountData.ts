@@ -4,6 +4,7 @@ import { cancelHandOvers } from '../../store/handOvers';
 import { closeMenu } from '../../store/menu';
 import { useToldStore } from '../../store/told';
 import { queryClient } from '../api/queryClient';
+import { device } from '../device';
 import { draftStorage } from '../drafts/storage';
 import { closeCache } from '../offline/cache';
 import { unsentEngagements } from '../offline/engagement';
@@ -28,10 +29,12 @@ const accountStores: AccountStore[] = [
 
 export async function openAccountData(userId: string): Promise<void> {
   await Promise.all(accountStores.map((store) => store.open(userId)));
-  await removePartialDownloads();
+  await removePartialDownloads().catch(device().reportError);
 }
 
 export async function closeAccountData(): Promise<void> {
+  // A change that is waiting its turn would go out with the next user's token.
+  queryClient.getMutationCache().clear();
   await Promise.all(accountStores.map((store) => store.close()));
 }
 
@@ -47,5 +50,5 @@ export async function forgetDepartmentData(): Promise<void> {
   cancelHandOvers();
   queryClient.removeQueries();
   await closeCache();
-  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  await Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

@@ -1,8 +1,15 @@
-/** The life of a sign-in, and what the phone opens and forgets at each step of it. */
+/**
+ * The life of a sign-in, and what the phone opens and forgets at each step of it. The app starts
+ * signed in only if it finds both a token and a user, so a kill between two writes is a sign-out.
+ */
 import type { User } from '@pinweek/contract';
 import { createSavedStore } from '../../store/savedStore';
 import { currentSession, useSessionStore, type Session } from '../../store/session';
+import { showToast } from '../../store/toast';
+import { isTemporary } from '../api/errors';
 import { device } from '../device';
+import { t } from '../i18n';
+import { revokeToken } from '../services/account';
 import { oneAtATime } from '../utils/oneAtATime';
 import { closeAccountData, forgetDepartmentData, openAccountData } from './accountData';
 
@@ -15,24 +22,37 @@ const lastUser = createSavedStore<{ user: User | null }>({
 
 const inTurn = oneAtATime();
 
+async function closeSession(): Promise<void> {
+  useSessionStore.setState({ session: null });
+  await closeAccountData();
+  await forgetDepartmentData();
+  await lastUser.erase().catch(device().reportError);
+}
+
 export const restoreSession = () =>
   inTurn(async () => {
     if (currentSession()) return;
     const [token] = await Promise.all([device().tokens.read(), lastUser.open()]);
     const { user } = lastUser.getState();
-    // The iOS keychain outlives a reinstall and the saved user does not, so both are needed.
-    if (!token || !user) return device().tokens.clear();
+    // A sign-out may have been cut short.
+    if (!token || !user) return closeSession();
 
     await openAccountData(user.id);
     useSessionStore.setState({ session: { token, user } });
   });
 
+/** In this order, the disk never holds one user beside another's token. */
+async function remember({ token, user }: Session): Promise<void> {
+  await lastUser.erase();
+  await device().tokens.write(token);
+  await lastUser.save(() => ({ user }));
+}
+
 export const beginSession = (session: Session) =>
   inTurn(async () => {
     await forgetDepartmentData();
-    await lastUser.save(() => ({ user: session.user }));
-    await device().tokens.write(session.token);
     await openAccountData(session.user.id);
+    await remember(session).catch(() => showToast(t('signIn.notRemembered')));
     useSessionStore.setState({ session });
   });
 
@@ -46,14 +66,40 @@ export const updateSessionUser = (user: User) =>
       session.user.departmentId !== user.departmentId || session.user.space !== user.space;
     if (hasMoved) await forgetDepartmentData();
     useSessionStore.setState({ session: { ...session, user } });
-    await lastUser.save(() => ({ user }));
+    await lastUser.save(() => ({ user })).catch(device().reportError);
   });
 
+/** For a sign-in that the server has already ended. */
 export const endSession = () =>
   inTurn(async () => {
-    await device().tokens.clear();
-    useSessionStore.setState({ session: null });
-    await closeAccountData();
-    await forgetDepartmentData();
-    await lastUser.save(() => ({ user: null }));
+    await device().tokens.clear().catch(device().reportError);
+    await closeSession();
   });
+
+async function revoke(token: string): Promise<void> {
+  const mustTryAgain = await revokeToken(token).then(() => false, isTemporary);
+  if (mustTryAgain) return;
+
+  const { tokens } = device();
+  await inTurn(async () => {
+    if ((await tokens.read()) === token) await tokens.clear();
+  });
+}
+
+/** Signs out at once. The token stays, without its user, until the server has been told. */
+export const giveUpSession = () =>
+  inTurn(async () => {
+    const session = currentSession();
+    if (!session) return;
+
+    // A full phone may be unable even to erase.
+    await lastUser.erase().catch(device().tokens.clear);
+    revoke(session.token).catch(device().reportError);
+    await closeSession();
+  });
+
+/** Tells the server of a sign-out that it has not heard of. Call it only after `restoreSession`. */
+export async function finishSignOut(): Promise<void> {
+  const token = await inTurn(async () => (currentSession() ? null : device().tokens.read()));
+  if (token) await revoke(token);
+}

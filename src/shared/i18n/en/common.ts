@@ -37,6 +37,9 @@ export const common = {
     server: 'The server has a problem. Try again in a moment.',
     storage:
       "This couldn't be saved. Your phone's storage may be full: free some space and try again.",
+    damaged: 'Something that Pinweek had saved on this phone was damaged, and has been cleared.',
+    newerData:
+      'A newer version of Pinweek saved the data on this phone. Update the app to open it.',
     unexpected: 'Something went wrong. Try again.',
   },
   recovery: {

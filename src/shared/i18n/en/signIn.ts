@@ -1,5 +1,6 @@
 export const signIn = {
   tagline: "Your department's notices, this week",
+  notRemembered: "Your phone's storage may be full, so you will have to sign in again next time.",
   lapsed: 'Your sign-in has ended. Sign in again.',
   email: {
     title: 'Sign in',

@@ -94,3 +94,8 @@ export async function removeStrayFiles(): Promise<void> {
   const strays = Object.keys(files).filter((fileKey) => !wanted.has(fileKey));
   await Promise.all(strays.map(removeFile));
 }
+
+export async function removeAllFiles(): Promise<void> {
+  await Promise.all(Object.keys(useCacheIndex.getState().files).map(removeFile));
+  await device().files.remove(FOLDER);
+}

@@ -1,10 +1,10 @@
 import type { Actor } from '@pinweek/contract';
 import { useCacheIndex } from '../../../store/cacheIndex';
-import { indexFilesOnDisk, removeStrayFiles } from './files';
-import { clearCache, forgetExpired } from './notices';
+import { indexFilesOnDisk, removeAllFiles, removeStrayFiles } from './files';
+import { forgetExpired } from './notices';
 import { setUpDatabase } from './schema';
-import { onShelf } from './shelf';
-import { deleteOtherReaders, selectIndex } from './tables';
+import { onDatabase, onShelf } from './shelf';
+import { deleteAllNotices, deleteOtherReaders, selectIndex } from './tables';
 
 /** Also clears away whatever an earlier reader left, should the app have been killed as they went. */
 export async function openCache({ id, departmentId, space }: Actor): Promise<void> {
@@ -20,9 +20,17 @@ export async function openCache({ id, departmentId, space }: Actor): Promise<voi
   await forgetExpired();
 }
 
-/** Empties the cache. It closes at once, so a reply that is still on its way is not written back. */
-export function closeCache(): Promise<void> {
-  const emptied = clearCache();
+/**
+ * Empties the cache, even one that was not opened in this run. It closes at once, so a reply that
+ * is still on its way is not written back.
+ */
+export async function closeCache(): Promise<void> {
   useCacheIndex.setState({ reader: null });
-  return emptied;
+
+  await onDatabase(async (db) => {
+    useCacheIndex.setState({ notices: [] });
+    await removeAllFiles();
+    await setUpDatabase(db);
+    await deleteAllNotices(db);
+  });
 }

@@ -1,5 +1,6 @@
 import { useCacheIndex } from '../../../store/cacheIndex';
 import { device } from '../../device';
+import type { Database } from '../../device/database';
 import { oneAtATime } from '../../utils/oneAtATime';
 import { createSignal } from '../../utils/signal';
 import type { Shelf } from './tables';
@@ -8,21 +9,23 @@ export const savedNoticesChanged = createSignal();
 
 const inTurn = oneAtATime();
 
-/**
- * Runs a task after those before it, for the reader who has the cache open now. It resolves to
- * null if the cache is closed or the task fails: reading goes on without the cache.
- */
-export async function onShelf<Result>(
-  task: (shelf: Shelf) => Promise<Result>,
+/** Runs a task after those before it. It resolves to null if that fails: reading goes on without. */
+export async function onDatabase<Result>(
+  task: (db: Database) => Promise<Result>,
 ): Promise<Result | null> {
-  const { reader } = useCacheIndex.getState();
-  if (!reader) return null;
-
   const { database, reportError } = device();
   try {
-    return await inTurn(() => task({ db: database, reader }));
+    return await inTurn(() => task(database));
   } catch (error) {
     reportError(error);
     return null;
   }
+}
+
+/** The same, for the reader who has the cache open now. It resolves to null if nobody has. */
+export async function onShelf<Result>(
+  task: (shelf: Shelf) => Promise<Result>,
+): Promise<Result | null> {
+  const { reader } = useCacheIndex.getState();
+  return reader ? onDatabase((db) => task({ db, reader })) : null;
 }

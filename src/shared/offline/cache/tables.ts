@@ -121,6 +121,10 @@ export function deleteNotices({ db, reader }: Shelf, ids: string[]): Promise<voi
   ]);
 }
 
+export function deleteAllNotices(db: Database): Promise<void> {
+  return db.run('DELETE FROM notices', []);
+}
+
 export function deleteOtherReaders({ db, reader }: Shelf): Promise<void> {
   return db.run('DELETE FROM notices WHERE reader <> ?', [reader]);
 }
