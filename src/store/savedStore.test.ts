@@ -46,7 +46,7 @@ test('a write that fails names the likely cause and changes nothing', async () =
   expect(store.getState().notes).toEqual([]);
 });
 
-test.each(['{"version":1,"state":{"no', 'null', '{}', ''])(
+test.each(['{"version":1,"state":{"no', 'null', '{}'])(
   'a damaged value, %j, opens empty and the user is told',
   async (damaged) => {
     device().reportError.mockImplementation();

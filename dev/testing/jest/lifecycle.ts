@@ -2,7 +2,6 @@
 import { Agent } from 'node:http';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import axios from 'axios';
 import { queryClient } from '../../../src/shared/api/queryClient';
@@ -39,7 +38,6 @@ export async function quitApp() {
   await nextTurn();
   await nextTurn();
   resetStores();
-  onlineManager.setOnline(true);
 }
 
 beforeEach(async () => {

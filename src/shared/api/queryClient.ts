@@ -6,7 +6,7 @@ import { QueryClient } from '@tanstack/react-query';
  */
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, staleTime: 30_000 },
+    queries: { networkMode: 'always', retry: false, staleTime: 30_000 },
     mutations: { networkMode: 'always' },
   },
 });

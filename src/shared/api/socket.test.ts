@@ -15,7 +15,7 @@ beforeEach(() => {
       return sockets.at(-1);
     },
   });
-  connection = keepSocketOpen('secret');
+  connection = keepSocketOpen('secret', jest.fn());
 });
 
 afterEach(() => {
@@ -23,6 +23,8 @@ afterEach(() => {
   Math.random.mockRestore();
   jest.useRealTimers();
 });
+
+const hearHeartbeat = () => sockets.at(-1).onmessage({ data: '{"type":"heartbeat"}' });
 
 function timeToReconnect() {
   const closedAt = Date.now();
@@ -50,19 +52,33 @@ test('the wait doubles with each failure, up to half a minute', () => {
   expect(waits).toEqual([2_000, 4_000, 8_000, 16_000, 30_000, 30_000]);
 });
 
-test('a socket that opens starts the waits afresh', () => {
+test('a socket that hears from the server starts the waits afresh', () => {
   timeToReconnect();
+  timeToReconnect();
+
+  hearHeartbeat();
+
+  expect(timeToReconnect()).toBe(2_000);
+});
+
+test('a socket that is dropped as soon as it opens goes on backing off', () => {
   timeToReconnect();
 
   sockets.at(-1).onopen();
 
-  expect(timeToReconnect()).toBe(2_000);
+  expect(timeToReconnect()).toBe(4_000);
+});
+
+test('a handshake that hangs is given up after 15 seconds', () => {
+  jest.advanceTimersByTime(15_000);
+
+  expect(sockets[0].close).toHaveBeenCalled();
 });
 
 test('phones that lose the server together come back at different times', () => {
   Math.random.mockReturnValue(0);
   const earliest = timeToReconnect();
-  sockets.at(-1).onopen();
+  hearHeartbeat();
   Math.random.mockReturnValue(1);
   const latest = timeToReconnect();
 
@@ -93,7 +109,7 @@ test('heartbeats keep a quiet socket open', () => {
 
   for (let beat = 0; beat < 10; beat += 1) {
     jest.advanceTimersByTime(30_000);
-    sockets[0].onmessage({ data: '{"type":"heartbeat"}' });
+    hearHeartbeat();
   }
 
   expect(sockets).toHaveLength(1);

@@ -1,9 +1,10 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { isOffline, useConnectionStore } from '../../store/connection';
+import { useConnectionStore } from '../../store/connection';
 import { checkHealth } from '../services/health';
 import { useOnForeground } from './useOnForeground';
+import { useOnReconnect } from './useOnReconnect';
 
 const PROBE_INTERVAL_MS = 10_000;
 
@@ -14,16 +15,15 @@ function noteNetwork({ isConnected }: NetInfoState): void {
   useConnectionStore.setState({ hasNetwork, serverAnswers: hasNetwork });
 }
 
+const refetchStale = () => focusManager.onFocus();
+
 /** Keeps the connection store true, and tells React Query when to refetch. */
 export function useConnectionWatch(): void {
   const serverIsSilent = useConnectionStore((now) => now.hasNetwork && !now.serverAnswers);
 
   useEffect(() => NetInfo.addEventListener(noteNetwork), []);
-  useEffect(
-    () => useConnectionStore.subscribe((now) => onlineManager.setOnline(!isOffline(now))),
-    [],
-  );
-  useOnForeground(() => focusManager.onFocus());
+  useOnReconnect(refetchStale);
+  useOnForeground(refetchStale);
 
   useEffect(() => {
     if (!serverIsSilent) return;

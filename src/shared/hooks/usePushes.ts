@@ -1,7 +1,7 @@
 import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 import { useSessionStore } from '../../store/session';
-import { socketOpened } from '../api/socket';
+import { pollDue, socketOpened } from '../api/socket';
 import { device } from '../device';
 import { catchUpOnPushes, reportPushFault, stopPushes } from '../push';
 import { currentRecipient } from '../push/recipient';
@@ -26,6 +26,7 @@ export function usePushDelivery(): void {
     // The socket opens afresh on each foreground and reconnect.
     return socketOpened.listen(catchUp);
   }, [recipient]);
+  useEffect(() => pollDue.listen(catchUp), []);
 
   useServerEvent('push', ({ push }) => showPush(push).catch(reportPushFault));
   useServerEvent('notice.removed', ({ noticeId }) => withdraw(noticeId));
