@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 import { version } from './package.json';
 
 /** Apple and Google each let one publisher own an id, so set your own before a first build. */
@@ -54,6 +59,25 @@ const withoutRemotePush: ConfigPlugin = (config) =>
     return entitlements;
   });
 
+const { getMainApplicationOrThrow } = AndroidConfig.Manifest;
+
+/** Android's QR scanner, ML Kit, sends usage figures to Google. Without this service they are dropped. */
+const withoutScannerReports: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    const name = 'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery';
+    const application = getMainApplicationOrThrow(manifest.modResults);
+    const others = application.service?.filter(({ $ }) => $['android:name'] !== name) ?? [];
+    application.service = [...others, { $: { 'android:name': name, 'tools:node': 'remove' } }];
+    return manifest;
+  });
+
+/** The app is in English. A phone set to Arabic would mirror it, and a scan's corners with it. */
+const withoutMirroring: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    getMainApplicationOrThrow(manifest.modResults).$['android:supportsRtl'] = 'false';
+    return manifest;
+  });
+
 /** Sentry's build step uploads source maps, and fails the build when it cannot. */
 const sentryPlugins = process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : [];
 
@@ -85,6 +109,8 @@ const app: ExpoConfig = {
   plugins: [
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     'expo-background-task',
+    // Built with Xcode 27, an app without scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-camera', { cameraPermission, microphonePermission }],
     ['expo-dev-client', { addGeneratedScheme: false }],
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
@@ -112,5 +138,5 @@ const app: ExpoConfig = {
 
 export default function config(): ExpoConfig {
   requireHttpsInRelease();
-  return withoutRemotePush(app);
+  return withoutRemotePush(withoutScannerReports(withoutMirroring(app)));
 }

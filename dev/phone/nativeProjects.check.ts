@@ -8,7 +8,8 @@ import { AndroidConfig } from 'expo/config-plugins';
 import { packages } from '../../package-lock.json';
 import { expo, scratchFolder } from './expo';
 
-const { readAndroidManifestAsync, getMainActivityOrThrow } = AndroidConfig.Manifest;
+const { readAndroidManifestAsync, getMainActivityOrThrow, getMainApplicationOrThrow } =
+  AndroidConfig.Manifest;
 
 const project = scratchFolder();
 const APP_MANIFEST = join(project, 'android/app/src/main/AndroidManifest.xml');
@@ -46,6 +47,8 @@ async function androidFilters(action: string): Promise<unknown[]> {
 }
 
 describe('the Android app', () => {
+  const application = () => readAndroidManifestAsync(APP_MANIFEST).then(getMainApplicationOrThrow);
+
   test('asks for these permissions and no others', async () => {
     assert.deepEqual(await androidPermissions(), [
       'ACCESS_NETWORK_STATE',
@@ -70,6 +73,19 @@ describe('the Android app', () => {
   test('opens pinweek:// links', async () => {
     assert.deepEqual(await androidFilters('VIEW'), ['pinweek']);
   });
+
+  test("leaves out the service that carries the QR scanner's reports to Google", async () => {
+    const { service = [] } = await application();
+    const carrier = service.find(({ $ }) =>
+      $['android:name'].endsWith('.TransportBackendDiscovery'),
+    );
+
+    assert.equal(carrier?.$['tools:node'], 'remove');
+  });
+
+  test('is not mirrored on a phone whose language runs from the right', async () => {
+    assert.equal((await application()).$['android:supportsRtl'], 'false');
+  });
 });
 
 describe('the iOS app', () => {
@@ -88,6 +104,10 @@ describe('the iOS app', () => {
       'NSPhotoLibraryUsageDescription',
     ]);
     for (const key of permissions) assert.match(release[key], /^Pinweek /);
+  });
+
+  test('starts in a scene, as iOS 27 requires', () => {
+    assert.ok(info().UIApplicationSceneManifest);
   });
 
   test('runs in the background only for scheduled tasks', () => {
