@@ -9,7 +9,7 @@ import { openSocket } from './openSocket';
 import { PdfView } from './PdfView';
 import { printer } from './printer';
 import { push, setUpNotifications } from './push';
-import { removeHandedOverCopies, sharing } from './sharing';
+import { sharing } from './sharing';
 import { tokens } from './tokens';
 import { transfers } from './transfers';
 import { watchShares } from './watchShares';
@@ -42,5 +42,5 @@ export function preparePhone(): void {
   // Left on, iOS asks a Google address every minute. The app asks its own server instead.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   setUpNotifications(checkForPushesInBackground);
-  removeHandedOverCopies().catch(reportError);
+  sharing.removeCopies().catch(reportError);
 }

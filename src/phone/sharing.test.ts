@@ -2,7 +2,7 @@ import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { files } from './files';
-import { removeHandedOverCopies, sharing } from './sharing';
+import { sharing } from './sharing';
 import { bytesOf, putFile, setUpStrictDisk } from './testing/disk';
 import { describeOn, nativeError } from './testing/platform';
 
@@ -33,7 +33,7 @@ test('the other app is told the type of the file', async () => {
 test('clearing the handed-over copies leaves the stored file', async () => {
   await sharing.shareFile(await attachment());
 
-  await removeHandedOverCopies();
+  await sharing.removeCopies();
 
   expect(lastShared().exists).toBe(false);
   expect(await files.list('cache')).toEqual(['cache/7f3a.pdf']);

@@ -9,12 +9,6 @@ import { hasCode } from './nativeError';
 
 const handoverFolder = () => new Directory(Paths.cache, 'handover');
 
-/** Run at start-up, not after each share: the other app may read its copy after the sheet closes. */
-export async function removeHandedOverCopies(): Promise<void> {
-  const folder = handoverFolder();
-  if (folder.exists) folder.delete();
-}
-
 /** Other apps see the name that a file has on disk. */
 async function copyUnderRealName({ path, name }: NamedFile): Promise<File> {
   const folder = new Directory(handoverFolder(), randomUUID());
@@ -72,5 +66,10 @@ export const sharing: Sharing = {
     if (!folder) return 'unknown';
     await saveUnderFreeName(file, folder);
     return 'saved';
+  },
+
+  async removeCopies() {
+    const folder = handoverFolder();
+    if (folder.exists) folder.delete();
   },
 };

@@ -23,6 +23,7 @@ export function createSharing(files: FileStore): Sharing {
       await download(file);
       return 'saved';
     },
+    removeCopies: async () => {},
   };
 }
 

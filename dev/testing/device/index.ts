@@ -39,6 +39,7 @@ export function createTestPhone(apiUrl: string) {
       shareText: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
       saveFile: jest.fn(async () => (process.env.EXPO_OS === 'android' ? 'saved' : 'unknown')),
+      removeCopies: jest.fn(async () => {}),
     },
     push: push.gateway,
     PdfView,

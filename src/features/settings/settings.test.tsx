@@ -11,6 +11,7 @@ import {
   tap,
   type,
 } from '../../../dev/testing/app';
+import { device } from '../../shared/device';
 import { enqueue } from '../../shared/offline/queue';
 
 async function openSettingsAs(person) {
@@ -139,6 +140,16 @@ test('signing out ends the session on the server', async () => {
   await signOut();
 
   await waitFor(() => expect(ug.me()).rejects.toThrow('401'));
+});
+
+test('signing out deletes the copies that were made for other apps', async () => {
+  const { ug } = await physics();
+  await openSettingsAs(ug);
+  device().sharing.removeCopies.mockClear();
+
+  await signOut();
+
+  await waitFor(() => expect(device().sharing.removeCopies).toHaveBeenCalled());
 });
 
 test('signing out works offline', async () => {

@@ -11,6 +11,8 @@ export interface Sharing {
   shareFile(file: NamedFile): Promise<void>;
   /** Lets the user keep a copy. Only Android can tell that it was saved; iOS never says. */
   saveFile(file: NamedFile): Promise<'saved' | 'unknown'>;
+  /** Deletes the copies that were made for other apps, which may read them after the sheet closes. */
+  removeCopies(): Promise<void>;
 }
 
 export interface IncomingShare {

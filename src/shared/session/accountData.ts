@@ -50,5 +50,6 @@ export async function forgetDepartmentData(): Promise<void> {
   cancelHandOvers();
   queryClient.removeQueries();
   await closeCache();
+  await device().sharing.removeCopies().catch(device().reportError);
   await Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
