@@ -19,6 +19,7 @@ import { useOfflineReading } from '../shared/hooks/useOfflineReading';
 import { usePushDelivery, usePushTaps } from '../shared/hooks/usePushes';
 import { usePushOffer } from '../shared/hooks/usePushPermission';
 import { useSocket } from '../shared/hooks/useSocket';
+import { useStayAwakeForFiles } from '../shared/hooks/useStayAwake';
 
 /** Signed in or not. Unlike the others, it cannot navigate. */
 export function AppServices() {
@@ -27,6 +28,7 @@ export function AppServices() {
   usePushDelivery();
   useKeepJoinLinks();
   useKeepShares();
+  useStayAwakeForFiles();
   return null;
 }
 

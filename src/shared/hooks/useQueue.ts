@@ -53,6 +53,13 @@ export function useActionProgress(id: string | null | undefined) {
   return { action, phase: phaseOf(action, hasNetwork), fraction: Math.min(1, percent / 100) };
 }
 
+export function useIsUploading(): boolean {
+  const hasNetwork = useConnectionStore((connection) => connection.hasNetwork);
+  return useQueueStore(({ actions }) =>
+    actions.some((action) => phaseOf(action, hasNetwork) === 'uploading'),
+  );
+}
+
 /** Whether an action is going out now: not finished, offline, backing off or behind another. */
 export function useIsUnderWay(id: string | null | undefined): boolean {
   const next = useQueueStore(({ actions }) => nextInLine(actions));

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
@@ -6,6 +5,7 @@ import { Gradient } from '../../../shared/components/Gradient';
 import { Icon } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
+import { useStayAwake } from '../../../shared/hooks/useStayAwake';
 import { colors } from '../../../shared/theme';
 import { formatDuration } from '../../../shared/utils/dates';
 import { styles } from './record.styles';
@@ -55,7 +55,7 @@ export function Microphone({ isRecording, seconds, loudness, onPress }: Props) {
 
 /** A halo that swells with the voice. It keeps the screen on, since a locked phone stops recording. */
 function Listening({ loudness }: { loudness: number }) {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useStayAwake();
   const scale = useReducedMotion() ? 0.8 : 0.65 + 0.35 * loudness;
   const swell = useAnimatedStyle(() => ({
     transform: [{ scale: withTiming(scale, { duration: 120 }) }],

@@ -12,6 +12,7 @@ import { ScreenBody } from '../../../shared/components/Screen';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import { useJoinCodes } from '../../../shared/hooks/useJoining';
+import { useStayAwake } from '../../../shared/hooks/useStayAwake';
 import { useMember } from '../../../shared/hooks/useUser';
 import type { ScreenProps } from '../../../shared/routes';
 import { colors, spacing } from '../../../shared/theme';
@@ -32,6 +33,7 @@ export function QrCodeScreen({ route }: ScreenProps<'QrCode'>) {
   const { space } = route.params;
   const { data: codes, error, isPending, refetch } = useJoinCodes();
   const spaceCode = codes?.find((candidate) => candidate.space === space);
+  useStayAwake();
 
   return (
     <Gradient style={[styles.screen, { paddingTop: top }]}>

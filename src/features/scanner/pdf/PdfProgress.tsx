@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
+import { useStayAwake } from '../../../shared/hooks/useStayAwake';
 import { scanPages } from '../../../store/scan';
 import { makePdf } from './makePdf';
 
@@ -15,6 +16,7 @@ export function PdfProgress({ onFailure }: { onFailure(error: Error): void }) {
   const [total] = useState(scanPages().length);
   const [drawn, setDrawn] = useState(0);
   const [outcome, setOutcome] = useState<'attached' | 'cancelled'>();
+  useStayAwake();
 
   useEffect(() => {
     const making = new AbortController();
