@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   raised: { boxShadow: shadows.raised, transform: [{ translateY: -10 }] },
-  label: { marginTop: -4, fontSize: 12, lineHeight: 16 },
+  label: { marginTop: -4, fontSize: 12 },
 });

@@ -7,10 +7,19 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
+/** A fixed line height can miss its box by a rounding error, and iOS then shrinks the text to 4 points. */
+const NATURAL_HEIGHT = { lineHeight: undefined };
+
 export function Text({ variant = 'body', color = colors.text, centered, style, ...props }: Props) {
   return (
     <NativeText
-      style={[textStyles[variant], { color }, centered && { textAlign: 'center' }, style]}
+      style={[
+        textStyles[variant],
+        { color },
+        centered && { textAlign: 'center' },
+        style,
+        props.adjustsFontSizeToFit && NATURAL_HEIGHT,
+      ]}
       {...props}
     />
   );
