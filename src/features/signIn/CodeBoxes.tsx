@@ -34,7 +34,6 @@ export function CodeBoxes({ code, onChange }: { code: string; onChange(code: str
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>
@@ -53,6 +52,6 @@ const styles = StyleSheet.create({
     borderColor: colors.fieldLine,
   },
   next: { borderColor: colors.action, boxShadow: `0 0 0 1px ${colors.action}` },
-  // iOS sends no touches to a view that is any fainter, and Paste needs a long press.
+  // Paste needs a long press. iOS ignores one on a fainter view, and Android with `caretHidden`.
   input: { opacity: 0.02, color: colors.card },
 });
