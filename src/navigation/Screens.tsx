@@ -26,6 +26,9 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 /** A swipe pans what is zoomed, and must not go back. */
 const viewerOptions = { animation: 'fade', gestureEnabled: false } as const;
 
+/** The scanner has a stack of its own. A corner's drag, which that one ignores, would reach this one. */
+const scannerOptions = { gestureEnabled: false };
+
 /** The scanner brings Skia with it, so it is loaded when first opened and not at start-up. */
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- getComponent cannot wait for an import()
 const loadScanner = () => require('../features/scanner/ScannerScreen').ScannerScreen;
@@ -82,7 +85,7 @@ function staffScreens() {
     <>
       <Stack.Screen name="Compose" component={ComposeScreen} getId={composeScreenId} />
       <Stack.Screen name="Record" component={RecordScreen} />
-      <Stack.Screen name="Scanner" getComponent={loadScanner} />
+      <Stack.Screen name="Scanner" getComponent={loadScanner} options={scannerOptions} />
       <Stack.Screen name="PendingSync" component={PendingSyncScreen} />
       <Stack.Screen name="QrCodes" component={QrCodesScreen} />
       <Stack.Screen name="QrCode" component={QrCodeScreen} options={{ animation: 'fade' }} />
@@ -102,9 +105,7 @@ function ownerScreens() {
 
 export function Screens({ user }: { user?: User }) {
   const animation = useReducedMotion() ? 'fade' : 'default';
-  return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-      {screensFor(user)}
-    </Stack.Navigator>
-  );
+  // Left on, iOS 26 takes a swipe anywhere for Back, and competes with the audio's seek bar.
+  const screenOptions = { headerShown: false, animation, fullScreenGestureEnabled: false } as const;
+  return <Stack.Navigator screenOptions={screenOptions}>{screensFor(user)}</Stack.Navigator>;
 }
