@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { version } from '../../../package.json';
-import { Header } from '../../shared/components/Header';
-import { Screen, ScreenBody } from '../../shared/components/Screen';
+import { Screen, usePageStyle } from '../../shared/components/Screen';
 import { Text } from '../../shared/components/Text';
 import { isInDepartment, useUser } from '../../shared/hooks/useUser';
 import { colors } from '../../shared/theme';
@@ -10,18 +9,24 @@ import { AccountSection } from './AccountSection';
 import { DepartmentSection } from './DepartmentSection';
 import { PreferencesSection } from './PreferencesSection';
 import { ProfileCard } from './ProfileCard';
+import { SettingsHeader } from './SettingsHeader';
 import { styles } from './settings.styles';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const isMember = isInDepartment(useUser());
+  const pageStyle = usePageStyle();
+  const scrolled = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrolled.set(contentOffset.y));
 
   return (
     <Screen>
-      <Header title={t('common.tabs.Settings')} exit={isMember ? undefined : 'back'}>
-        <View style={styles.behindCard} />
-      </Header>
-      <ScreenBody style={styles.body}>
+      <SettingsHeader exit={isMember ? undefined : 'back'} scrolled={scrolled} />
+      <Animated.ScrollView
+        onScroll={onScroll}
+        style={styles.body}
+        contentContainerStyle={pageStyle}
+      >
         <ProfileCard />
         {isMember && <PreferencesSection />}
         {isMember && <DepartmentSection />}
@@ -29,7 +34,7 @@ export function SettingsScreen() {
         <Text variant="detail" color={colors.muted} centered>
           {t('settings.version', { version })}
         </Text>
-      </ScreenBody>
+      </Animated.ScrollView>
     </Screen>
   );
 }
