@@ -45,6 +45,7 @@ export function BoardScreen() {
       <NoticeList
         key={space}
         list={list}
+        keepsPlace
         empty={<EmptyBoard onPost={isStaff ? compose : undefined} onRetry={list.retry} />}
         contentStyle={isStaff ? styles.clearOfButton : undefined}
       />

@@ -7,6 +7,9 @@ import { RetryBanner } from './RetryBanner';
 import { usePageStyle } from './Screen';
 import { Skeleton } from './Skeleton';
 
+/** A reader who is still at the top is shown the new card. */
+const KEPT_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: 48 };
+
 interface Paging {
   isLoading: boolean;
   error: Error | null;
@@ -22,6 +25,8 @@ interface Props<Item> {
   header?: ReactElement | null;
   /** Shown when the list has loaded and holds nothing. */
   empty?: ReactElement;
+  /** For a list that gains cards at its top: what is being read stays where it is. */
+  keepsPlace?: boolean;
   contentStyle?: ViewStyle;
   testID: string;
 }
@@ -32,6 +37,7 @@ export function PagedList<Item extends { id: string }>({
   list,
   header,
   empty,
+  keepsPlace,
   contentStyle,
   ...props
 }: Props<Item>) {
@@ -54,6 +60,7 @@ export function PagedList<Item extends { id: string }>({
       ListEmptyComponent={<NoCards list={list} empty={empty} />}
       ListFooterComponent={items.length > 0 ? <AfterCards list={list} /> : null}
       onEndReached={list.loadMore}
+      maintainVisibleContentPosition={keepsPlace && items.length > 0 ? KEPT_PLACE : undefined}
       initialNumToRender={8}
       windowSize={7}
       keyboardDismissMode="on-drag"

@@ -10,6 +10,7 @@ interface Props {
   /** For search results. */
   query?: string;
   empty: ReactElement;
+  keepsPlace?: boolean;
   contentStyle?: ViewStyle;
 }
 
