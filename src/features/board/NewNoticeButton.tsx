@@ -2,11 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { Gradient } from '../../shared/components/Gradient';
 import { Icon } from '../../shared/components/Icon';
 import { Touchable } from '../../shared/components/Touchable';
-import { colors } from '../../shared/theme';
+import { useToastsAbove } from '../../shared/hooks/useToastsAbove';
+import { colors, sizes, spacing } from '../../shared/theme';
 import { styles } from './board.styles';
+
+const TALLEST_TAB_BAR = 80;
 
 export function NewNoticeButton({ onPress }: { onPress(): void }) {
   const { t } = useTranslation();
+  useToastsAbove(TALLEST_TAB_BAR + spacing.page + sizes.fab);
 
   return (
     <Touchable aria-label={t('board.newNotice')} onPress={onPress} style={styles.buttonPlace}>
