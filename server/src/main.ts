@@ -7,7 +7,8 @@ import { readSettings } from './settings';
 await runUntilStopped(async () => {
   const { mail, ...settings } = readSettings(process.env);
   const log = createLog('info');
-  const server = await startServer({ settings, mailer: createSmtpMailer(mail), log });
+  const mailer = createSmtpMailer(mail);
+  const server = await startServer({ settings, mailer, log });
   log.info({ port: server.port }, 'Pinweek is listening');
-  return server;
+  return { close: () => server.close().finally(mailer.close) };
 });

@@ -32,6 +32,7 @@ async function serverWithSmtp(smtpOptions = {}) {
 
   const smtpUrl = `smtp://127.0.0.1:${smtp.server.address().port}`;
   const mailer = createSmtpMailer({ smtpUrl, from: 'Pinweek <board@example.edu>' });
+  onTestFinished(mailer.close);
   const server = await anotherServer({ mailer });
   const requestCode = (email) => httpClient(null, server).post('/auth/request-code', { email });
   return { server, smtp, received, requestCode };
@@ -52,6 +53,14 @@ test('the code that arrives by SMTP signs the user in', async () => {
     raw: expect.stringContaining('From: Pinweek <board@example.edu>'),
   });
   expect(await signedOut.post('/auth/verify', { email, code })).toHaveProperty('token');
+});
+
+test('a hall that signs in at once is not turned away by a mail server that limits connections', async () => {
+  const { requestCode, received } = await serverWithSmtp({ maxClients: 10 });
+
+  await inParallel(40, () => requestCode(newEmail()));
+
+  expect(received).toHaveLength(40);
 });
 
 test("a department's name cannot add a header to an invitation", async () => {

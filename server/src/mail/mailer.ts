@@ -15,9 +15,13 @@ export interface Mailer {
 /** Short enough for our refusal to reach a phone before it gives up at 15 s. */
 const TIMEOUTS = { connectionTimeout: 5000, greetingTimeout: 5000, socketTimeout: 10_000 };
 
-export function createSmtpMailer({ smtpUrl, from }: MailSettings): Mailer {
-  const transport = createTransport({ url: smtpUrl, ...TIMEOUTS });
-  return { send: (mail) => transport.sendMail({ from, ...mail }) };
+/** Mail servers limit a sender's connections, so a hall that signs in at once shares a few. */
+export function createSmtpMailer({ smtpUrl, from }: MailSettings): Mailer & { close(): void } {
+  const transport = createTransport({ url: smtpUrl, pool: true, ...TIMEOUTS });
+  return {
+    send: (mail) => transport.sendMail({ from, ...mail }),
+    close: () => transport.close(),
+  };
 }
 
 export async function sendOrRefuse(mailer: Mailer, mail: Mail): Promise<void> {
