@@ -1,6 +1,8 @@
 import pg from 'pg';
 import { afterAll, afterEach, expect, test } from 'vitest';
+import { createLog } from '../log';
 import {
+  anotherServer,
   context,
   db,
   emptyBoard,
@@ -59,6 +61,18 @@ test('without the database, a socket is refused with 503', async () => {
   await takeDatabaseDown();
 
   await expect(openSocket(student.token, server)).rejects.toThrow('503');
+});
+
+test('the log says why a socket was refused', async () => {
+  const { student } = await emptyBoard();
+  const lines = [];
+  const log = createLog('error', { write: (line) => lines.push(JSON.parse(line)) });
+  const other = await anotherServer({ log });
+  await takeDatabaseDown();
+
+  await refusalOf(openSocket(student.token, other));
+
+  expect(lines).toMatchObject([{ path: '/events', err: { message: expect.any(String) } }]);
 });
 
 test('a write that is cut half way gets 503 and changes nothing', async () => {

@@ -1,6 +1,7 @@
 import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { HEARTBEAT_INTERVAL_MS, type ServerEvent } from '@pinweek/contract';
+import type { Logger } from 'pino';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { findCaller, signedOut } from '../auth/sessions';
 import type { Context } from '../context';
@@ -15,8 +16,9 @@ import { findListeners } from './queries';
 const MAX_FRAME_BYTES = 1024;
 const HEARTBEAT = JSON.stringify({ type: 'heartbeat' } satisfies ServerEvent);
 
-function refuseHandshake(stream: Duplex, error: unknown) {
-  const { status, code, message } = asRefusal(error);
+function refuseHandshake(stream: Duplex, error: unknown, log: Logger) {
+  const { status, code, message, cause } = asRefusal(error);
+  if (cause) log.error({ err: cause, path: '/events' }, message);
   const body = JSON.stringify({ code, message });
   const head = [
     `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
@@ -71,7 +73,7 @@ export async function serveSockets(http: Server, { db, log, settings }: Context)
 
   http.on('upgrade', (req, stream, head) => {
     stream.on('error', dropBrokenStream);
-    shakeHands(req, stream, head).catch((error) => refuseHandshake(stream, error));
+    shakeHands(req, stream, head).catch((error) => refuseHandshake(stream, error, log));
   });
 
   function checkPulse(socket: WebSocket) {
