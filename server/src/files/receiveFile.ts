@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { fileNameSchema, fileRefusals, MAX_ATTACHMENT_BYTES } from '@pinweek/contract';
 import busboy from 'busboy';
@@ -10,6 +11,8 @@ const FORM_BYTES = 16 * 1024;
 const MAX_BODY_BYTES = MAX_ATTACHMENT_BYTES.video + FORM_BYTES;
 /** Lets the network run on while the disk writes. */
 const WRITE_BUFFER_BYTES = 256 * 1024;
+/** Time for the refusal to arrive before the connection is cut. */
+const HANG_UP_DELAY_MS = 2000;
 
 const noWholeFile = () =>
   refuse('invalid_input', 'Send one whole file, as the "file" part of a multipart form.');
@@ -21,10 +24,18 @@ async function* limitedBody(req: IncomingMessage): AsyncGenerator<Buffer> {
   for await (const chunk of req.iterator({ destroyOnReturn: false })) {
     receivedBytes += chunk.length;
     if (Math.max(declaredBytes, receivedBytes) > MAX_BODY_BYTES) {
+      // A sender that reads no reply until it has sent everything would otherwise wait and wait.
+      setTimeout(() => req.socket.destroy(), HANG_UP_DELAY_MS).unref();
       throw refuse('too_large', fileRefusals.tooLargeForAnyKind);
     }
     yield chunk;
   }
+}
+
+/** Phones read the reply only once they have sent everything, so the rest has to run out. */
+function discardRest(req: IncomingMessage) {
+  const rest = Readable.from(limitedBody(req));
+  rest.on('error', () => req.destroy()).resume();
 }
 
 async function readForm(req: IncomingMessage, path: string) {
@@ -63,8 +74,7 @@ async function readForm(req: IncomingMessage, path: string) {
 export async function receiveFile(req: IncomingMessage, path: string): Promise<string> {
   const form = await readForm(req, path).catch((error: NodeJS.ErrnoException) => {
     if (error instanceof Refusal) throw error;
-    // Phones read the reply only once they have sent everything, so let the rest run out.
-    req.resume();
+    discardRest(req);
     const isDiskFault = error.syscall !== undefined;
     throw isDiskFault ? error : noWholeFile();
   });

@@ -11,10 +11,12 @@ import { insertUpload } from './queries';
 type FileSource = (path: string) => Promise<string>;
 
 const STORAGE_FULL = 'The server has no room for more files. Tell whoever runs Pinweek for you.';
+const CANNOT_STORE = "This file can't be stored just now. Try again.";
 
-function isVolumeFull(error: unknown) {
-  const { code } = error as NodeJS.ErrnoException;
-  return code === 'ENOSPC' || code === 'EDQUOT';
+function refusalFor(error: unknown) {
+  const { code, syscall } = error as NodeJS.ErrnoException;
+  if (code === 'ENOSPC' || code === 'EDQUOT') return refuse('storage_full', STORAGE_FULL, error);
+  return syscall ? refuse('unavailable', CANNOT_STORE, error) : error;
 }
 
 async function flushToDisk(path: string) {
@@ -27,7 +29,7 @@ async function flushToDisk(path: string) {
  * leaves nothing behind, and what a crash leaves is swept.
  */
 export async function storeUpload(
-  { db, settings }: Context,
+  { db, log, settings }: Context,
   uploaderId: string,
   source: FileSource,
 ): Promise<Attachment> {
@@ -46,7 +48,9 @@ export async function storeUpload(
     const name = givenName || `Attachment.${extension}`;
     return await insertUpload(db, uploaderId, { ...facts, fileKey, name });
   } catch (error) {
-    await rm(path, { force: true });
-    throw isVolumeFull(error) ? refuse('storage_full', STORAGE_FULL, error) : error;
+    await rm(path, { force: true }).catch((err) =>
+      log.warn({ err }, 'A failed upload stays on disk'),
+    );
+    throw refusalFor(error);
   }
 }
