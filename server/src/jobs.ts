@@ -24,13 +24,17 @@ const JOBS: Job[] = [
   { name: 'idle sign-in codes', schedule: '@hourly', run: ({ db }) => deleteIdleSignInCodes(db) },
 ];
 
-/** A turn lasts until the job is next due. Of all the servers, the first to ask for it gets it. */
+/**
+ * A turn lasts until the job is next due, or until a server is launched. Of all the servers, the
+ * first to ask for it gets it.
+ */
 async function claimTurn(db: Db, job: Job, nextDue: Date | null) {
   const claimed = await db.run(
     `INSERT INTO job_turns (job, next_due) VALUES ($1, $2)
-     ON CONFLICT (job) DO UPDATE SET next_due = excluded.next_due
-     WHERE job_turns.next_due <> excluded.next_due`,
-    [job.name, nextDue],
+     ON CONFLICT (job) DO UPDATE SET next_due = excluded.next_due, claimed_at = now()
+     WHERE job_turns.next_due <> excluded.next_due
+       OR job_turns.claimed_at < now() - make_interval(secs => $3)`,
+    [job.name, nextDue, process.uptime()],
   );
   return claimed > 0;
 }
@@ -42,10 +46,7 @@ async function takeTurn(context: Context, job: Job) {
   context.log.info({ job: job.name, nextDue }, 'Ran a job');
 }
 
-/**
- * Makes up for missed turns, and then runs each job on its schedule, one at a time. A failed one
- * waits for its next turn.
- */
+/** Runs each job now and then on its schedule, one at a time. A failed one waits for its next turn. */
 export async function startJobs(context: Context) {
   let lastRun = Promise.resolve();
 

@@ -4,6 +4,7 @@ import { createThrowawayDatabase } from '../../dev/server/databases';
 import { fetchFile } from './files/testing/disk';
 import { sample } from './files/testing/samples';
 import {
+  age,
   boardWithNotice,
   emptyBoard,
   httpClient,
@@ -12,6 +13,7 @@ import {
   newEmail,
   refusalOf,
   signedOut,
+  storedTextOf,
 } from './testing';
 import { startProcess } from './testing/processes';
 
@@ -70,4 +72,13 @@ test('two servers that start together on a new database run each job once', asyn
   const turns = runs.map(({ job, nextDue }) => `${job} until ${nextDue}`);
   expect(runs.map(({ job }) => job)).toEqual(expect.arrayContaining(['expiry', 'summaries']));
   expect(turns).toEqual([...new Set(turns)]);
+});
+
+test('a server that starts later runs the jobs without waiting for their schedule', async () => {
+  const { notice } = await boardWithNotice();
+  await age(notice, '7 days');
+
+  await startProcess();
+
+  expect(await storedTextOf(notice)).toBe('');
 });
