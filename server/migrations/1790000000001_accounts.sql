@@ -7,6 +7,12 @@ CREATE FUNCTION iso_time(moment timestamptz) RETURNS text LANGUAGE sql STABLE AS
   SELECT to_char(moment AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
 $$;
 
+-- With coalesce() around it, PostgreSQL expects many matches, so it walks a list's index and stops
+-- at a page. Otherwise it expects few, and reads and sorts the whole list even with no patterns.
+CREATE FUNCTION matches_all(folded text, patterns text[]) RETURNS boolean LANGUAGE sql IMMUTABLE AS $$
+  SELECT coalesce(folded LIKE ALL (patterns), false)
+$$;
+
 CREATE TABLE users (
   id                uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   email             text NOT NULL UNIQUE CHECK (email = lower(email)),

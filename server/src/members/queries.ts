@@ -19,7 +19,7 @@ export async function listMembers(
      FROM users u
      WHERE u.department_id = $1
        AND coalesce(u.space, 'staff') = $2
-       AND concat_ws(' ', u.folded_name, u.email, lower(u.member_number), u.phone) LIKE ALL ($3)
+       AND matches_all(concat_ws(' ', u.folded_name, u.email, lower(u.member_number), u.phone), $3)
        AND ($4::uuid IS NULL
          OR (u.folded_name, u.id) > (SELECT folded_name, id FROM users WHERE id = $4))
      ORDER BY u.folded_name, u.id

@@ -22,9 +22,8 @@ export async function readBoardJson(
     throw refuse('forbidden', 'You can only read the board of your own space.');
   }
 
-  const patterns = query.q ? searchPatterns(query.q) : null;
+  const patterns = searchPatterns(query.q);
   const cursor = readCursor(query.cursor) ?? NO_NOTICE;
-  // With the filters in coalesce(), PostgreSQL expects many matches, and so walks the index.
   const page = await db.one<{ json: string }>(
     `SELECT json_build_object(
        'notices', coalesce((array_agg(notice))[:${PAGE_SIZE}], '{}'),
@@ -34,7 +33,7 @@ export async function readBoardJson(
        SELECT ${NOTICE_COLUMNS}
        FROM notices n
        WHERE can_see(n, $2, $3)
-         AND coalesce(n.search_text LIKE ALL ($4), true)
+         AND matches_all(n.search_text, $4)
          AND (n.created_at, n.id)
            < (coalesce((SELECT created_at FROM notices WHERE id = $5), 'infinity'), $5)
        ORDER BY n.created_at DESC, n.id DESC
