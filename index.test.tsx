@@ -14,6 +14,13 @@ jest.mock('expo-notifications', () => ({
 jest.mock('expo-share-intent', () => ({
   ShareIntentModule: { addListener: () => ({ remove() {} }), getShareIntent: jest.fn() },
 }));
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: async () => ({
+    execAsync: jest.fn(),
+    runAsync: jest.fn(),
+    getAllAsync: async () => [],
+  }),
+}));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 
 const mockLoaded = [];
