@@ -13,15 +13,22 @@ CREATE FUNCTION matches_all(folded text, patterns text[]) RETURNS boolean LANGUA
   SELECT coalesce(folded LIKE ALL (patterns), false)
 $$;
 
+-- In code points. char_length() counts bytes in SQL_ASCII, which an install with no locale gets.
+CREATE FUNCTION text_length(content text) RETURNS integer LANGUAGE sql STABLE AS $$
+  SELECT length(convert_to(content, 'UTF8'), 'UTF8')
+$$;
+
 CREATE TABLE users (
   id                uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   email             text NOT NULL UNIQUE CHECK (email = lower(email)),
-  display_name      text CHECK (char_length(display_name) BETWEEN 1 AND 60),
+  display_name      text CHECK (text_length(display_name) BETWEEN 1 AND 60),
   -- The name after the contract's foldForSearch(), for sorting and finding members.
   folded_name       text NOT NULL DEFAULT '',
   role              text CHECK (role IN ('staff', 'student')),
   phone             text,
   member_number     text,
+  -- Both numbers, folded likewise.
+  folded_numbers    text NOT NULL DEFAULT '',
   department_id     uuid,
   space             space,
   -- When the user came into their present department and space.

@@ -2,7 +2,7 @@
 
 CREATE TABLE departments (
   id         uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  name       text NOT NULL CHECK (char_length(name) BETWEEN 3 AND 80),
+  name       text NOT NULL CHECK (text_length(name) BETWEEN 3 AND 80),
   owner_id   uuid NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now(),
   CONSTRAINT the_owner_is_a_member

@@ -4,7 +4,7 @@ CREATE TABLE uploads (
   file_key     text PRIMARY KEY,
   uploader_id  uuid REFERENCES users ON DELETE SET NULL,
   kind         text NOT NULL CHECK (kind IN ('pdf', 'image', 'audio', 'video')),
-  name         text NOT NULL CHECK (char_length(name) BETWEEN 1 AND 255),
+  name         text NOT NULL CHECK (text_length(name) BETWEEN 1 AND 255),
   size_bytes   integer NOT NULL CHECK (size_bytes > 0),
   mime         text NOT NULL,
   duration_sec integer,
@@ -21,8 +21,8 @@ CREATE TABLE notices (
   -- The spaces that it was posted to, once an edit may have changed them. Only they get a push.
   first_spaces     text[],
   author_id        uuid REFERENCES users ON DELETE SET NULL,
-  title            text NOT NULL CHECK (char_length(title) <= 120),
-  body             text NOT NULL CHECK (char_length(body) <= 5000),
+  title            text NOT NULL CHECK (text_length(title) <= 120),
+  body             text NOT NULL CHECK (text_length(body) <= 5000),
   -- Title, body and file name, folded by the contract's searchableText().
   search_text      text NOT NULL,
   file_key         text UNIQUE REFERENCES uploads,

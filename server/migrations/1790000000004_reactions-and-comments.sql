@@ -35,7 +35,7 @@ CREATE TABLE comments (
   department_id uuid NOT NULL,
   author_id     uuid REFERENCES users ON DELETE SET NULL,
   by_staff      boolean NOT NULL DEFAULT false,
-  text          text NOT NULL CHECK (char_length(text) <= 1000),
+  text          text NOT NULL CHECK (text_length(text) <= 1000),
   status        text NOT NULL DEFAULT 'visible' CHECK (status IN ('visible', 'hidden', 'deleted')),
   report_count  integer NOT NULL DEFAULT 0 CHECK (report_count >= 0),
   -- It has a report that staff have not yet acted on.

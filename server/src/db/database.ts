@@ -45,7 +45,11 @@ function statementName(sql: string) {
   return statementNames.get(sql);
 }
 
-export function queriesOn(connection: pg.Pool | pg.ClientBase): Db {
+interface Connection {
+  query(statement: pg.QueryConfig): Promise<pg.QueryResult>;
+}
+
+export function queriesOn(connection: Connection): Db {
   const query = (text: string, values?: unknown[]) =>
     connection.query({ name: statementName(text), text, values });
 
@@ -61,13 +65,23 @@ export function queriesOn(connection: pg.Pool | pg.ClientBase): Db {
   };
 }
 
+/** Deleting an account or a department can deadlock with anything. The loser changed nothing. */
+async function retryOnDeadlock<Result>(attempt: () => Promise<Result>) {
+  try {
+    return await attempt();
+  } catch (error) {
+    if (isDeadlock(error)) return attempt();
+    throw error;
+  }
+}
+
 export function openDatabase(databaseUrl: string, log: Logger): Database {
   const pool = new pg.Pool({ ...connectionOptions(databaseUrl), query_timeout: QUERY_TIMEOUT_MS });
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection was lost'));
   // A connection lost in use fails its query. Without a listener it would end the process too.
   pool.on('connect', (client) => client.on('error', () => {}));
 
-  async function attempt<Result>(work: (tx: Db) => Promise<Result>) {
+  async function inTransaction<Result>(work: (tx: Db) => Promise<Result>) {
     const client = await pool.connect();
     let isBroken = false;
     try {
@@ -83,14 +97,9 @@ export function openDatabase(databaseUrl: string, log: Logger): Database {
     }
   }
 
-  async function transaction<Result>(work: (tx: Db) => Promise<Result>) {
-    try {
-      return await attempt(work);
-    } catch (error) {
-      if (isDeadlock(error)) return attempt(work);
-      throw error;
-    }
-  }
-
-  return { ...queriesOn(pool), transaction, close: () => pool.end() };
+  return {
+    ...queriesOn({ query: (statement) => retryOnDeadlock(() => pool.query(statement)) }),
+    transaction: (work) => retryOnDeadlock(() => inTransaction(work)),
+    close: () => pool.end(),
+  };
 }
