@@ -4,16 +4,13 @@ import { writeFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { fileRefusals, MB } from '@pinweek/contract';
-import { afterAll, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { emptyBoard, refusalOf, server, anotherServer } from '../testing';
 import { watchDisk } from './testing/disk';
 import { sampleOfSize } from './testing/samples';
 import { beginUpload } from './testing/uploads';
 
 vi.mock('node:fs/promises', { spy: true });
-
-// The server stops reading an oversized upload, so it would see the sender leave only on a timeout.
-afterAll(() => server.http.closeAllConnections());
 
 function* endlessBytes() {
   while (true) yield Buffer.alloc(MB);
