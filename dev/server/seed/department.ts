@@ -15,10 +15,12 @@ async function createPhysics(tx: Db, ownerId: string) {
 function enrolEverybody(tx: Db, departmentId: string) {
   return tx.run(
     `INSERT INTO users
-       (department_id, email, display_name, folded_name, role, space, member_number, phone)
-     SELECT $1, email, name, folded, role, space, number, phone
+       (department_id, email, display_name, folded_name, role, space, member_number, phone,
+        folded_numbers)
+     SELECT $1, email, name, folded, role, space, number, phone, numbers
      FROM json_to_recordset($2) AS person
-       (email text, name text, folded text, role text, space text, number text, phone text)
+       (email text, name text, folded text, role text, space text, number text, phone text,
+        numbers text)
      ON CONFLICT (email) DO UPDATE
      SET department_id = $1, role = excluded.role, space = excluded.space, membership_change = NULL,
          display_name = excluded.display_name, folded_name = excluded.folded_name

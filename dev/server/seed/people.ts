@@ -1,4 +1,5 @@
 import { foldForSearch, type Space } from '@pinweek/contract';
+import { foldNumbers } from '../../../server/src/account/queries';
 import { TEST_LOGINS } from '../testLogins';
 
 const GIVEN_NAMES = `Aarav Amara Ben Chloé Daniel Elif Farah Gabriel Hana Ibrahim Isla Jonas Kavya
@@ -38,10 +39,10 @@ const students = COHORTS.flatMap(({ space, size, testLoginName }, cohort) => {
   return [testLogin, ...others].map((person) => ({ ...person, role: 'student', space }));
 });
 
-export const PEOPLE = [...staff, ...students].map((person, index) => ({
-  ...person,
-  folded: foldForSearch(person.name),
-  number: `PH${24_000 + index}`,
+export const PEOPLE = [...staff, ...students].map((person, index) => {
+  const number = `PH${24_000 + index}`;
   // This range of numbers is reserved for fiction.
-  phone: index % 3 === 0 ? `+44 7700 ${900_000 + index}` : null,
-}));
+  const phone = index % 3 === 0 ? `+44 7700 ${900_000 + index}` : null;
+  const numbers = foldNumbers({ memberNumber: number, phone });
+  return { ...person, folded: foldForSearch(person.name), number, phone, numbers };
+});

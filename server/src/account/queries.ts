@@ -31,15 +31,21 @@ export async function findOrCreateUser(db: Db, email: string): Promise<User> {
   return getUser(db, id);
 }
 
+/** What staff find a member by: a phone number is there as written, and as bare digits. */
+export function foldNumbers({ memberNumber, phone }: Pick<User, 'memberNumber' | 'phone'>): string {
+  return foldForSearch([memberNumber, phone, phone?.replace(/\D/g, '')].join(' '));
+}
+
 export async function saveProfile(db: Db, user: User): Promise<void> {
   const { id, displayName, role, phone, memberNumber, pushEnabled } = user;
+  const foldedName = foldForSearch(displayName ?? '');
   await db.run(
     `UPDATE users
      SET display_name = $2, folded_name = $3, role = $4, phone = $5, member_number = $6,
-         push_enabled = $7,
+         folded_numbers = $7, push_enabled = $8,
          push_enabled_at = CASE WHEN push_enabled THEN push_enabled_at ELSE now() END
      WHERE id = $1`,
-    [id, displayName, foldForSearch(displayName ?? ''), role, phone, memberNumber, pushEnabled],
+    [id, displayName, foldedName, role, phone, memberNumber, foldNumbers(user), pushEnabled],
   );
 }
 

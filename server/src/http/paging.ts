@@ -8,11 +8,11 @@ import { refuse } from './refusal';
  */
 export const LIMIT_TO_A_PAGE = `LIMIT (SELECT ${PAGE_SIZE + 1})`;
 
-/** The cursor is the id of the page's last row. */
-export function toPage<Row extends { id: string }>(found: Row[]) {
+/** The cursor stands for the page's last row. */
+export function toPage<Row extends { id: string }>(found: Row[], cursorOf = (row: Row) => row.id) {
   const rows = found.slice(0, PAGE_SIZE);
   const last = found.length > PAGE_SIZE ? rows.at(-1) : undefined;
-  return { rows, nextCursor: last?.id ?? null };
+  return { rows, nextCursor: last ? cursorOf(last) : null };
 }
 
 export function readCursor(cursor: string | undefined): string | null {

@@ -36,12 +36,19 @@ describe('the list', () => {
     expect(namesIn(await listMembers(physics, { group: 'ug' }))).toEqual(['anna', 'Émile', 'Zoe']);
   });
 
-  test.for(['chloe', "O'BRIEN chl", 'ph24/7'])('is searched by %j', async (q) => {
-    const physics = await emptyBoard();
-    await physics.addStudent('ug', { displayName: 'Chloé O’Brien', memberNumber: 'PH24/77' });
+  test.for(['chloe', "O'BRIEN chl", 'ph24/7', 'ÉPH24', '7700900123', '7700-900123'])(
+    'is searched by %j',
+    async (q) => {
+      const physics = await emptyBoard();
+      await physics.addStudent('ug', {
+        displayName: 'Chloé O’Brien',
+        memberNumber: 'ÉPH24/77',
+        phone: '+44 7700\u2011900123',
+      });
 
-    expect(namesIn(await listMembers(physics, { group: 'ug', q }))).toEqual(['Chloé O’Brien']);
-  });
+      expect(namesIn(await listMembers(physics, { group: 'ug', q }))).toEqual(['Chloé O’Brien']);
+    },
+  );
 
   test('pages through namesakes without losing or repeating one', async () => {
     const physics = await newDepartment();
@@ -53,6 +60,27 @@ describe('the list', () => {
     const listed = [...first.members, ...second.members];
     expect(listed.map(({ id }) => id)).toEqual(students.map(({ id }) => id).sort());
     expect(second.nextCursor).toBeNull();
+  });
+
+  test.for([
+    ['deletes their account', (member) => member.delete('/me')],
+    ['changes their name', (member) => member.patch('/me', { displayName: 'Zoe' })],
+  ])('keeps its place when the last member of a page %s', async ([, change]) => {
+    const physics = await newDepartment();
+    const students = await physics.addStudents(52);
+    const first = await listMembers(physics, { group: 'ug' });
+    const nextPage = () => listMembers(physics, { group: 'ug', cursor: first.nextCursor });
+    const rest = (await nextPage()).members;
+
+    await change(students.find(({ id }) => id === first.members.at(-1).id));
+
+    expect((await nextPage()).members.slice(0, 2)).toEqual(rest);
+  });
+
+  test('refuses a page marker that it did not give', async () => {
+    const request = listMembers(await newDepartment(), { group: 'ug', cursor: 'nonsense' });
+
+    expect(await refusalOf(request)).toMatchObject({ status: 400 });
   });
 });
 

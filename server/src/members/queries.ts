@@ -1,8 +1,9 @@
 import type { Member, MemberListQuery, MemberPage } from '@pinweek/contract';
 import type { Db } from '../db/database';
 import { searchPatterns } from '../db/searchPatterns';
-import { LIMIT_TO_A_PAGE, readCursor, toPage } from '../http/paging';
+import { LIMIT_TO_A_PAGE, toPage } from '../http/paging';
 import { refuse } from '../http/refusal';
+import { memberCursor, readMemberCursor } from './cursor';
 
 const MEMBER_COLUMNS = `
   u.id, u.display_name AS "displayName", u.email, u.phone, u.member_number AS "memberNumber",
@@ -14,19 +15,19 @@ export async function listMembers(
   departmentId: string,
   query: MemberListQuery,
 ): Promise<MemberPage> {
+  const after = query.cursor ? readMemberCursor(query.cursor) : null;
   const found = await db.rows<Member>(
     `SELECT ${MEMBER_COLUMNS}
      FROM users u
      WHERE u.department_id = $1
        AND coalesce(u.space, 'staff') = $2
-       AND matches_all(concat_ws(' ', u.folded_name, u.email, lower(u.member_number), u.phone), $3)
-       AND ($4::uuid IS NULL
-         OR (u.folded_name, u.id) > (SELECT folded_name, id FROM users WHERE id = $4))
+       AND matches_all(concat_ws(' ', u.folded_name, u.email, u.folded_numbers), $3)
+       AND ($4::text IS NULL OR (u.folded_name, u.id) > ($4, $5))
      ORDER BY u.folded_name, u.id
      ${LIMIT_TO_A_PAGE}`,
-    [departmentId, query.group, searchPatterns(query.q), readCursor(query.cursor)],
+    [departmentId, query.group, searchPatterns(query.q), after?.foldedName, after?.id],
   );
-  const { rows, nextCursor } = toPage(found);
+  const { rows, nextCursor } = toPage(found, memberCursor);
   return { members: rows, nextCursor };
 }
 
