@@ -1,10 +1,11 @@
+import { StatusBar } from 'expo-status-bar';
 import { Component, type ReactNode } from 'react';
 import { device } from '../device';
 import { t } from '../i18n';
 import { ShownError } from '../utils/errors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { Screen } from './Screen';
+import { Screen, ScreenBody } from './Screen';
 
 interface State {
   /** Null until something fails. */
@@ -28,18 +29,22 @@ export class RecoveryBoundary extends Component<{ children: ReactNode }, State> 
 
     return (
       <Screen>
-        <EmptyState
-          icon="error"
-          tone="red"
-          title={t('common.recovery.title')}
-          message={this.state.message}
-        >
-          <Button
-            label={t('common.recovery.action')}
-            icon="retry"
-            onPress={() => this.setState({ message: null })}
-          />
-        </EmptyState>
+        <StatusBar style="dark" />
+        <ScreenBody>
+          {' '}
+          <EmptyState
+            icon="error"
+            tone="red"
+            title={t('common.recovery.title')}
+            message={this.state.message}
+          >
+            <Button
+              label={t('common.recovery.action')}
+              icon="retry"
+              onPress={() => this.setState({ message: null })}
+            />
+          </EmptyState>
+        </ScreenBody>
       </Screen>
     );
   }
