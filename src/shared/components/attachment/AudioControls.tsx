@@ -27,7 +27,12 @@ export default function AudioControls(props: AudioProps) {
           <Icon name={action} size={24} color={colors.white} />
         )}
       </Touchable>
-      <SeekBar elapsed={clip.elapsed} length={clip.length} onSeek={clip.seekTo} />
+      <SeekBar
+        elapsed={clip.elapsed}
+        length={clip.length}
+        statedLength={props.durationSec}
+        onSeek={clip.seekTo}
+      />
       <Touchable
         aria-label={t('attachment.audio.speedLabel', { speed: clip.speed })}
         onPress={clip.changeSpeed}

@@ -16,14 +16,19 @@ const formatTime = (seconds: number) => formatDuration(Math.round(seconds));
 interface Props {
   elapsed: number;
   length: number;
+  /** The length on the notice's card. */
+  statedLength?: number | null;
   onSeek(seconds: number): Promise<void>;
 }
 
-export function SeekBar({ elapsed, length, onSeek }: Props) {
+export function SeekBar({ elapsed, length, statedLength, onSeek }: Props) {
   const { t } = useTranslation();
   // While a finger is on the thumb, playback must not pull it away.
   const [drag, setDrag] = useState<{ from: number; to: number } | null>(null);
-  const times = { elapsed: formatTime(drag?.to ?? elapsed), length: formatTime(length) };
+  // Players measure a clip a little differently from the server, which can round to another second.
+  const end = statedLength && Math.abs(statedLength - length) < 1 ? statedLength : length;
+  const position = Math.min(drag?.to ?? elapsed, end);
+  const times = { elapsed: formatTime(position), length: formatTime(end) };
 
   async function drop(seconds: number) {
     await onSeek(seconds);
