@@ -27,7 +27,12 @@ export function AudienceLine({ draft: { mode, spaces, original } }: { draft: Dra
       : t('compose.reach.expiresIn', { count: NOTICE_LIFETIME_DAYS });
 
   return (
-    <Text variant="detail" color={spaces.length > 0 ? colors.muted : tones.amber.color} centered>
+    <Text
+      variant="detail"
+      color={spaces.length > 0 ? colors.muted : tones.amber.color}
+      centered
+      maxFontSizeMultiplier={1.4}
+    >
       {`${audience()} · ${expiry}`}
     </Text>
   );

@@ -43,6 +43,7 @@ export function SpacePicker({ chosen, onChange, error, disabled }: Props) {
               color={isChosen(space) ? colors.action : colors.text}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.4}
               style={styles.shrinks}
             >
               {t(`common.space.${space}`)}

@@ -21,8 +21,9 @@ export const styles = StyleSheet.create({
   },
   chosenSpace: { borderColor: colors.action, backgroundColor: tones.green.tint },
 
+  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   source: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.tight,
     paddingVertical: 10,

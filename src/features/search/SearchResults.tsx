@@ -3,6 +3,7 @@ import { NoticeList } from '../../shared/components/notice/NoticeList';
 import { useSearch } from '../../shared/hooks/useNoticeList';
 import { useIsOffline } from '../../store/connection';
 import { SearchMessage } from './SearchMessage';
+import { SearchSource } from './SearchSource';
 
 export function SearchResults({ query }: { query: string }) {
   const { t } = useTranslation();
@@ -14,6 +15,7 @@ export function SearchResults({ query }: { query: string }) {
       key={query}
       list={results}
       query={query}
+      header={<SearchSource />}
       empty={
         <SearchMessage
           tone="grey"

@@ -45,6 +45,7 @@ export function WeeklyChart({ weekStarts, counts }: { weekStarts: string[]; coun
                 centered
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.4}
                 style={styles.day}
               >
                 {day}

@@ -37,6 +37,7 @@ export function Segmented<Option extends string>({
                 color={isChosen ? colors.action : colors.white}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.4}
                 style={styles.label}
               >
                 {labelOf(option)}
@@ -57,6 +58,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: 2,
     borderRadius: radius.round,
     overflow: 'hidden',
   },

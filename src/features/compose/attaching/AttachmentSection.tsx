@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { MenuHead } from '../../../shared/components/overlays/MenuHead';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { Text } from '../../../shared/components/Text';
@@ -12,6 +12,9 @@ import type { Upload } from '../usePosting';
 import { AttachedFile } from './AttachedFile';
 import { JobCard, UploadCard } from './ProgressCards';
 import { useSources } from './useSources';
+
+/** Five fit across the narrowest phone. Large text takes them onto more lines. */
+const NARROWEST_TILE = 48;
 
 interface Props {
   draft: Draft;
@@ -42,7 +45,7 @@ export function AttachmentSection({ draft, job, upload, isPosting, onCardLayout 
     <>
       <View style={styles.section}>
         <SectionLabel>{t('compose.attachment.label')}</SectionLabel>
-        <View style={styles.choices}>
+        <View style={styles.sources}>
           {sources.map((source) => (
             <SourceTile key={source.label} {...source} disabled={isPosting || job !== undefined} />
           ))}
@@ -60,11 +63,13 @@ export function AttachmentSection({ draft, job, upload, isPosting, onCardLayout 
 }
 
 function SourceTile({ icon, tone, label, disabled, onPress }: MenuItem) {
+  const width = { flexBasis: NARROWEST_TILE * useWindowDimensions().fontScale };
+
   return (
     <Touchable
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.source, disabled && styles.inert]}
+      style={[styles.source, width, disabled && styles.inert]}
     >
       <TintedIcon icon={icon} tone={tone} size={38} />
       <Text variant="pill" numberOfLines={1} adjustsFontSizeToFit>

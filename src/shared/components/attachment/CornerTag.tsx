@@ -9,7 +9,7 @@ export function CornerTag({ icon, label }: { icon: IconName; label?: string }) {
     <View style={styles.tag}>
       <Icon name={icon} size={14} color={colors.white} />
       {label && (
-        <Text variant="pill" color={colors.white}>
+        <Text variant="pill" color={colors.white} maxFontSizeMultiplier={1.4}>
           {label}
         </Text>
       )}

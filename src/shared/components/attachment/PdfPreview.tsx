@@ -20,7 +20,7 @@ export function PdfPreview({ uri, name, onError, onExpand }: ViewerProps) {
   if (isLocked) {
     return (
       <Expandable name={name} tag={onExpand && t('attachment.pdf.unlock')} onExpand={onExpand}>
-        <View style={previewStyles.panel}>
+        <View style={[previewStyles.panel, styles.clearOfTag]}>
           <TintedIcon icon="lock" tone="red" size={48} />
           <Text variant="bodyStrong" centered>
             {t('attachment.pdf.locked')}
@@ -48,6 +48,7 @@ export function PdfPreview({ uri, name, onError, onExpand }: ViewerProps) {
 }
 
 const styles = StyleSheet.create({
+  clearOfTag: { paddingVertical: 44 },
   desk: {
     height: PANEL_HEIGHT,
     alignItems: 'center',

@@ -13,7 +13,7 @@ interface Props {
 export function Figure({ icon, text, ...spoken }: Props) {
   return (
     <View style={styles.figure}>
-      <Icon name={icon} size={17} />
+      <Icon name={icon} size={17} growsWithText />
       <Text variant="detail" color={colors.muted} style={styles.text} {...spoken}>
         {text}
       </Text>

@@ -2,7 +2,7 @@ import { isStaffMember } from '@pinweek/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useUser } from '../../hooks/useUser';
 import type { ShownNotice } from '../../offline/queue';
 import { colors } from '../../theme';
@@ -16,6 +16,9 @@ import { Highlighted } from './Highlighted';
 import { styles } from './noticeCard.styles';
 import { Age, TimeLeftPill } from './NoticeTimes';
 import { UnsentStatus } from './UnsentStatus';
+
+/** Beyond this text size, the age would leave little of the author's name. */
+const LARGEST_SCALE_ON_ONE_LINE = 1.3;
 
 interface Props {
   notice: ShownNotice;
@@ -39,12 +42,7 @@ export const NoticeCard = memo(function NoticeCard({ notice, query, onMenu }: Pr
     >
       <View style={styles.byline}>
         <Avatar name={notice.authorName} />
-        <Text variant="detailStrong" numberOfLines={1} style={styles.author}>
-          {notice.authorName}
-        </Text>
-        <Text variant="detail" color={colors.muted} style={styles.age}>
-          · <Age of={notice.createdAt} />
-        </Text>
+        <AuthorAndAge notice={notice} />
         {!isStaff && !notice.viewed && (
           <View role="img" aria-label={t('notice.unread')} style={styles.unread} />
         )}
@@ -69,3 +67,19 @@ export const NoticeCard = memo(function NoticeCard({ notice, query, onMenu }: Pr
     </WithMenu>
   );
 });
+
+function AuthorAndAge({ notice }: { notice: ShownNotice }) {
+  const isOneLine = useWindowDimensions().fontScale <= LARGEST_SCALE_ON_ONE_LINE;
+
+  return (
+    <View style={[styles.authorAndAge, isOneLine && styles.oneLine]}>
+      <Text variant="detailStrong" numberOfLines={1} style={styles.author}>
+        {notice.authorName}
+      </Text>
+      <Text variant="detail" color={colors.muted} style={styles.age}>
+        {isOneLine && '· '}
+        <Age of={notice.createdAt} />
+      </Text>
+    </View>
+  );
+}

@@ -9,6 +9,7 @@ interface Props {
   list: NoticeListState;
   /** For search results. */
   query?: string;
+  header?: ReactElement;
   empty: ReactElement;
   keepsPlace?: boolean;
   contentStyle?: ViewStyle;

@@ -10,7 +10,9 @@ export const styles = StyleSheet.create({
     gap: spacing.tight,
     paddingRight: MENU_BUTTON_ROOM,
   },
-  author: { flexShrink: 1, marginLeft: spacing.tight },
+  authorAndAge: { flexShrink: 1, marginLeft: spacing.tight },
+  oneLine: { flexDirection: 'row', gap: spacing.tight },
+  author: { flexShrink: 1 },
   age: { flexShrink: 0 },
   unread: {
     width: 9,
