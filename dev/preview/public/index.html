@@ -23,6 +23,10 @@
         scrollbar-width: none;
         -webkit-tap-highlight-color: transparent;
       }
+      /* A phone breaks a word that is wider than its row. */
+      [dir='auto'] {
+        min-width: 0;
+      }
       /* A phone's multi-line field grows with its text. */
       textarea {
         field-sizing: content;
