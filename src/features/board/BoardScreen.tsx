@@ -1,6 +1,5 @@
 import { isStaffMember, SPACES, type Space } from '@pinweek/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OfflineBanner } from '../../shared/components/Banner';
@@ -9,6 +8,7 @@ import { Screen } from '../../shared/components/Screen';
 import { Segmented } from '../../shared/components/Segmented';
 import { useBoard } from '../../shared/hooks/useNoticeList';
 import { useUser } from '../../shared/hooks/useUser';
+import { showSpace, useBoardSpace } from '../../store/boardSpace';
 import { useIsOffline } from '../../store/connection';
 import { styles } from './board.styles';
 import { BoardHeader } from './BoardHeader';
@@ -20,7 +20,7 @@ export function BoardScreen() {
   const navigation = useNavigation();
   const isStaff = isStaffMember(useUser());
   const isOffline = useIsOffline();
-  const [space, setSpace] = useState<Space>('ug');
+  const { space } = useBoardSpace();
   const list = useBoard(isStaff ? space : undefined);
 
   const compose = () => navigation.navigate('Compose', { mode: 'new', space });
@@ -33,7 +33,7 @@ export function BoardScreen() {
             options={SPACES}
             value={space}
             labelOf={(option) => t(`common.space.${option}`)}
-            onChange={setSpace}
+            onChange={showSpace}
           />
         )}
       </BoardHeader>

@@ -5,6 +5,7 @@ import { useActionProgress, useIsUnderWay } from '../../shared/hooks/useQueue';
 import { t } from '../../shared/i18n';
 import { fileOf, type LocalFile, type PendingAction } from '../../shared/offline/queue';
 import { messageOf } from '../../shared/utils/errors';
+import { showOneOf } from '../../store/boardSpace';
 import { isOffline } from '../../store/connection';
 import type { Draft } from '../../store/drafts';
 import { showErrorToast, showToast } from '../../store/toast';
@@ -43,6 +44,7 @@ export function usePosting(draft: Draft) {
 
   const leave = useEffectEvent(() => {
     if (progress) tellOutcome(progress.action);
+    if (draft.mode !== 'edit') showOneOf(draft.spaces);
     navigation.goBack();
   });
 

@@ -52,6 +52,16 @@ describe('posting', () => {
     expect(await screen.findByRole('checkbox', { checked: true })).toHaveTextContent(/PG/);
   });
 
+  test('the board turns to the space that a notice was posted to', async () => {
+    const staff = await staffComposing();
+    tapSpace('UG');
+    tapSpace('PG');
+
+    await postAs(staff);
+
+    expect(await screen.findByRole('radio', { name: 'PG' })).toBeChecked();
+  });
+
   test('the footer counts the students in the chosen spaces', async () => {
     await staffComposing((await physics()).staff);
 
