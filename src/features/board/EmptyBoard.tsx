@@ -21,7 +21,7 @@ export function EmptyBoard({ onPost, onRetry }: Props) {
         title={t('board.nothingSaved.title')}
         message={t('board.nothingSaved.message')}
       >
-        <Button label={t('common.retry')} icon="retry" variant="outline" onPress={onRetry} />
+        <Button label={t('common.retry')} icon="retry" onPress={onRetry} />
       </EmptyState>
     );
   }

@@ -1,7 +1,7 @@
 import type { Moderation } from '@pinweek/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../shared/components/Card';
+import { RowsCard } from '../../shared/components/Card';
 import { Row } from '../../shared/components/Row';
 import { SectionLabel } from '../../shared/components/SectionLabel';
 import { Text } from '../../shared/components/Text';
@@ -20,14 +20,14 @@ export function ReportedHeading({ reported, reportedTotal: count }: Moderation) 
         </Text>
       )}
       {count === 0 && (
-        <Card style={styles.rows}>
+        <RowsCard>
           <Row
             icon="moderation"
             tone="green"
             label={t('moderation.noReports')}
             hint={t('moderation.noReportsHint')}
           />
-        </Card>
+        </RowsCard>
       )}
     </View>
   );
@@ -40,14 +40,14 @@ export function LatestHeading({ latest }: Moderation) {
     <View style={styles.section}>
       <SectionLabel>{t('moderation.latest')}</SectionLabel>
       {latest.length === 0 && (
-        <Card style={styles.rows}>
+        <RowsCard>
           <Row
             icon="comment"
             tone="grey"
             label={t('moderation.noLatest')}
             hint={t('moderation.noLatestHint')}
           />
-        </Card>
+        </RowsCard>
       )}
     </View>
   );

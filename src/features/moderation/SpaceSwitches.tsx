@@ -1,7 +1,7 @@
 import { SPACES, type Space } from '@pinweek/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../shared/components/Card';
+import { RowsCard } from '../../shared/components/Card';
 import { RetryBanner } from '../../shared/components/RetryBanner';
 import { SwitchRow } from '../../shared/components/Row';
 import { SectionLabel } from '../../shared/components/SectionLabel';
@@ -36,7 +36,7 @@ function Switches() {
     return error ? <RetryBanner error={error} onRetry={refetch} /> : <Skeleton cards={1} />;
 
   return (
-    <Card style={styles.rows}>
+    <RowsCard>
       {SPACES.map((space) => (
         <SwitchRow
           key={space}
@@ -48,6 +48,6 @@ function Switches() {
           onChange={(isOn) => switchComments(space, isOn)}
         />
       ))}
-    </Card>
+    </RowsCard>
   );
 }

@@ -4,7 +4,6 @@ import { spacing } from '../../shared/theme';
 
 export const styles = StyleSheet.create({
   section: { gap: spacing.gap, marginTop: spacing.tight },
-  rows: { gap: 0, paddingVertical: spacing.small },
   card: { gap: 0, padding: 0 },
   comment: { gap: 6, padding: cardStyle.padding },
   author: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },

@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
-import { Card } from '../../shared/components/Card';
+import { RowsCard } from '../../shared/components/Card';
 import { Form } from '../../shared/components/Form';
 import { Header } from '../../shared/components/Header';
 import { IconButton } from '../../shared/components/IconButton';
@@ -75,12 +75,12 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           autoCorrect={false}
           {...field('memberNumber')}
         />
-        <Card>
+        <RowsCard>
           <Row icon="email" tone="blue" label={t('settings.profile.email')} hint={user.email} />
           <Row icon="info" tone="grey" label={t('settings.profile.accountId')} hint={user.id}>
             <IconButton icon="copy" label={t('settings.profile.copyId')} onPress={copyId} />
           </Row>
-        </Card>
+        </RowsCard>
         <Text variant="detail" color={colors.muted} centered>
           {t('settings.profile.privacy')}
         </Text>

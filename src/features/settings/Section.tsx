@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../shared/components/Card';
+import { RowsCard } from '../../shared/components/Card';
 import { SectionLabel } from '../../shared/components/SectionLabel';
 import { spacing } from '../../shared/theme';
 
@@ -8,12 +8,11 @@ export function Section({ title, children }: { title: string; children: ReactNod
   return (
     <View style={styles.section}>
       <SectionLabel>{title}</SectionLabel>
-      <Card style={styles.rows}>{children}</Card>
+      <RowsCard>{children}</RowsCard>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 10 },
-  rows: { gap: 0, paddingVertical: spacing.small },
+  section: { gap: spacing.gap, marginTop: spacing.tight },
 });

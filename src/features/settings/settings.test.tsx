@@ -96,7 +96,7 @@ test('Clear empties what is saved on this phone', async () => {
   await see('Clear saved notices?');
   await tap('Clear');
 
-  await see('Notices that you open are kept for offline');
+  await see('Notices that you open work offline');
 });
 
 test('a student can leave the department', async () => {

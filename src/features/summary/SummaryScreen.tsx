@@ -29,6 +29,7 @@ export function SummaryScreen() {
       <ScreenBody>
         {isPending && <Skeleton />}
         {error && !summary && <ErrorState error={error} onRetry={refetch} />}
+        {summary && <OfflineBanner message={t('summary.offline')} />}
         {summary && <Figures summary={summary} />}
       </ScreenBody>
     </Screen>
@@ -53,7 +54,6 @@ function Figures({ summary }: { summary: Summary }) {
 
   return (
     <>
-      <OfflineBanner message={t('summary.offline')} />
       <Text variant="detail" color={colors.muted} centered>
         {t('summary.period', { department: departmentName, days: SUMMARY_DAYS, age })}
       </Text>

@@ -10,6 +10,13 @@ export const cardStyle: ViewStyle = {
   boxShadow: shadows.card,
 };
 
+const rowsStyle: ViewStyle = { gap: 0, paddingVertical: spacing.small };
+
 export function Card({ style, ...props }: ViewProps) {
   return <View style={[cardStyle, style]} {...props} />;
+}
+
+/** For `Row`s, which bring their own padding. */
+export function RowsCard({ children }: Pick<ViewProps, 'children'>) {
+  return <Card style={rowsStyle}>{children}</Card>;
 }

@@ -1,7 +1,7 @@
 import type { SpaceCode } from '@pinweek/contract';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../../shared/components/Banner';
-import { Card } from '../../../shared/components/Card';
+import { RowsCard } from '../../../shared/components/Card';
 import { ErrorState } from '../../../shared/components/ErrorState';
 import { Header } from '../../../shared/components/Header';
 import { IconButton } from '../../../shared/components/IconButton';
@@ -57,7 +57,7 @@ export function QrCodesScreen({ navigation }: ScreenProps<'QrCodes'>) {
             {codes.map((spaceCode) => (
               <CodeCard key={spaceCode.space} spaceCode={spaceCode} />
             ))}
-            <Card>
+            <RowsCard>
               <LinkRow
                 icon="members"
                 tone="blue"
@@ -65,7 +65,7 @@ export function QrCodesScreen({ navigation }: ScreenProps<'QrCodes'>) {
                 hint={t('department.codes.membersHint')}
                 onPress={() => navigation.navigate('Members')}
               />
-            </Card>
+            </RowsCard>
           </>
         )}
       </ScreenBody>

@@ -1,7 +1,7 @@
 import { MAX_LENGTH, namedDepartmentSchema } from '@pinweek/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../shared/components/Card';
+import { Card, RowsCard } from '../../../shared/components/Card';
 import { Form } from '../../../shared/components/Form';
 import { LinkRow, Row } from '../../../shared/components/Row';
 import { Screen } from '../../../shared/components/Screen';
@@ -61,7 +61,7 @@ export function CreateDepartmentScreen({ navigation }: ScreenProps<'CreateDepart
           />
         </Card>
         <SectionLabel>{t('department.create.existing')}</SectionLabel>
-        <Card>
+        <RowsCard>
           <Row
             icon="email"
             tone="blue"
@@ -75,7 +75,7 @@ export function CreateDepartmentScreen({ navigation }: ScreenProps<'CreateDepart
             hint={t('department.create.joinHint')}
             onPress={() => navigation.replace('Join')}
           />
-        </Card>
+        </RowsCard>
       </Form>
     </Screen>
   );

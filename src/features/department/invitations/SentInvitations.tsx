@@ -2,7 +2,7 @@ import type { Invitation } from '@pinweek/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../shared/components/Banner';
-import { Card } from '../../../shared/components/Card';
+import { RowsCard } from '../../../shared/components/Card';
 import { IconButton } from '../../../shared/components/IconButton';
 import { LinkRow, Row } from '../../../shared/components/Row';
 import { TextLink } from '../../../shared/components/TextLink';
@@ -30,7 +30,7 @@ export function SentInvitations() {
   }
 
   return (
-    <Card>
+    <RowsCard>
       <LinkRow
         icon="invite"
         tone="green"
@@ -57,6 +57,6 @@ export function SentInvitations() {
           />
         </Row>
       ))}
-    </Card>
+    </RowsCard>
   );
 }

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OfflineBanner } from '../../../shared/components/Banner';
-import { Card } from '../../../shared/components/Card';
+import { RowsCard } from '../../../shared/components/Card';
 import { Form } from '../../../shared/components/Form';
 import { LinkRow } from '../../../shared/components/Row';
 import { Screen } from '../../../shared/components/Screen';
@@ -82,7 +82,7 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>) {
           }
         />
         {!isInDepartment(user) && (
-          <Card style={styles.otherWay}>
+          <RowsCard>
             <LinkRow
               icon="department"
               tone="green"
@@ -90,7 +90,7 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>) {
               hint={t('department.join.createHint')}
               onPress={() => navigation.replace('CreateDepartment')}
             />
-          </Card>
+          </RowsCard>
         )}
       </Form>
     </Screen>

@@ -25,5 +25,4 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.night,
   },
   noCamera: { padding: 0 },
-  otherWay: { paddingVertical: spacing.small },
 });

@@ -12,6 +12,6 @@ export const board = {
   },
   nothingSaved: {
     title: 'No notices on this phone',
-    message: 'The board will load as soon as you are back online.',
+    message: "The board will load once you're back online.",
   },
 } as const;

@@ -6,7 +6,7 @@ export const comments = {
   reported: 'Reported',
   earlier: 'Show earlier comments',
   none: 'No comments yet.',
-  notSaved: 'Comments will load once you reconnect.',
+  notSaved: "Comments will load once you're back online.",
   field: 'Add a comment',
   send: 'Send comment',
   offline: "You're offline. Reconnect to react or comment.",

@@ -31,7 +31,7 @@ export const department = {
     regenerateSpace: 'Regenerate the {{space}} code',
     regenerateTitle: 'Regenerate the {{space}} code?',
     regenerateMessage:
-      'The old code stops working, on posters too. Everyone who has already joined stays.',
+      'The old code stops working, on posters too. Everybody who has already joined stays.',
     regenerated: 'The {{space}} space has a new code',
     membersHint: 'See who has joined',
   },
@@ -139,7 +139,7 @@ export const department = {
     makeOwner: 'Make owner',
     makeOwnerTitle: 'Make {{name}} the owner?',
     makeOwnerMessage:
-      'Only the owner invites and removes staff, or deletes the department. You stay on the staff, and cannot undo this yourself.',
+      "Only the owner invites and removes staff, or deletes the department. You stay on the staff, and can't undo this yourself.",
     madeOwner: '{{name}} is now the owner',
     remove: 'Remove',
     removeTitle: 'Remove {{name}}?',
@@ -153,10 +153,10 @@ export const department = {
   delete: {
     title: 'Delete department',
     heading: 'Delete {{department}}?',
-    intro: 'This cannot be undone.',
+    intro: "This can't be undone.",
     notices: 'Every notice is erased',
     noticesHint: 'Attachments, comments and unsent posts too',
-    members: 'Everyone loses the board',
+    members: 'Everybody loses the board',
     membersHint: 'Their accounts stay, and so does yours',
     codes: 'The QR codes stop working',
     name: 'Type its name to confirm',

@@ -18,7 +18,7 @@ export const menu = {
     deleteTitle: 'Delete this notice?',
     deleteMessage: "“{{title}}” and its comments will be gone for everybody. This can't be undone.",
     deleted: 'Notice deleted',
-    sendsLater: "You're offline. It will send once you reconnect.",
+    sendsLater: "You're offline. It will send once you're back.",
   },
   comment: {
     hide: 'Hide',

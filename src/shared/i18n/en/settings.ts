@@ -23,7 +23,7 @@ export const settings = {
   },
   saved: {
     label: 'Saved on this phone',
-    none: 'Notices that you open are kept for offline',
+    none: 'Notices that you open work offline',
     totals_one: '{{count}} notice · {{size}}',
     totals_other: '{{count}} notices · {{size}}',
     title: 'Clear saved notices?',
@@ -64,7 +64,7 @@ export const settings = {
     label: 'Delete account',
     title: 'Delete your account?',
     message:
-      "Your profile, reactions and views are erased. What you wrote stays until it expires, by “Deleted user”. This can't be undone.",
+      "Your profile, reactions and views are erased. What you wrote stays until it expires, under the name “Deleted user”. This can't be undone.",
     done: 'Your account was deleted.',
   },
   owner: {
