@@ -29,3 +29,16 @@ test('a double tap on Delete does not answer its question', async ({ openPhone }
 
   expect(await staff.board()).toHaveLength(1);
 });
+
+test("an action's toast leaves the New notice button uncovered", async ({ openPhone }) => {
+  const { staff } = await physics();
+  await staff.post({ title: 'Lab moved' });
+  const phone = await openPhone(staff);
+  await phone.getByRole('button', { name: 'Actions for Lab moved' }).tap();
+
+  await phone.getByRole('menuitem', { name: 'Copy text' }).tap();
+
+  const toast = await phone.getByRole('status').boundingBox();
+  const button = await phone.getByRole('button', { name: 'New notice' }).boundingBox();
+  expect(toast!.y + toast!.height).toBeLessThan(button!.y);
+});

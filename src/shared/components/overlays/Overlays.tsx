@@ -25,11 +25,11 @@ export function Overlays({ children }: { children: ReactNode }) {
       <View aria-hidden={Boolean(menu ?? dialog)} collapsable={false} style={styles.app}>
         {children}
       </View>
-      {dialog && <DialogCard dialog={dialog} />}
       <Dock>
         <DownloadBars />
         {toast && <ToastBar toast={toast} />}
       </Dock>
+      {dialog && <DialogCard dialog={dialog} />}
       {menu && !dialog && <ActionMenu menu={menu} />}
       <TapShield after={dialog ?? menu} />
     </>
