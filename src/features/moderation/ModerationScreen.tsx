@@ -36,7 +36,7 @@ export function ModerationScreen() {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { moderation, error, isLoading, refetch } = useModeration();
-  const worksOffline = isOffline && moderation !== undefined;
+  const offlineMessage = t(moderation ? 'moderation.offline' : 'moderation.offlineAndEmpty');
 
   return (
     <Screen>
@@ -45,8 +45,9 @@ export function ModerationScreen() {
         testID="moderation-list"
         items={moderation ? entriesOf(moderation) : []}
         renderItem={renderEntry}
-        list={{ isLoading, error: worksOffline ? null : error, retry: refetch, refresh: refetch }}
-        header={worksOffline ? <OfflineBanner message={t('moderation.offline')} /> : null}
+        list={{ isLoading, error: isOffline ? null : error, retry: refetch, refresh: refetch }}
+        header={isOffline ? <OfflineBanner message={offlineMessage} /> : null}
+        empty={<SpaceSwitches />}
       />
       <TapShield after={moderation?.reportedTotal} />
     </Screen>

@@ -1,5 +1,6 @@
 export const moderation = {
   offline: "You're offline. What you change will send once you're back.",
+  offlineAndEmpty: "You're offline. Comments will load once you're back.",
   reported_zero: 'Reported comments',
   reported_one: '{{count}} reported comment',
   reported_other: '{{count}} reported comments',
