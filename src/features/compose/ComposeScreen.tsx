@@ -16,6 +16,7 @@ import { AttachmentSection, cardKeyOf } from './attaching/AttachmentSection';
 import { lacksOwnCopy } from './attaching/copyOriginal';
 import { useJob } from './attaching/jobs';
 import { AudienceLine } from './AudienceLine';
+import { styles } from './compose.styles';
 import { SpacePicker } from './SpacePicker';
 import { useAskBeforeClosing } from './useAskBeforeClosing';
 import { useDraft } from './useDraft';
@@ -87,6 +88,9 @@ function DraftForm({ opening }: { opening: Opening }) {
           limit={MAX_LENGTH.title}
           error={errors.title}
           readOnly={isPosting}
+          multiline
+          scrollEnabled={false}
+          style={styles.title}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => bodyField.current?.focus()}

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, shadows, sizes, spacing, tones } from '../../shared/theme';
 
 export const styles = StyleSheet.create({
+  title: { minHeight: sizes.control, paddingVertical: 15 },
   section: { gap: 6 },
   choices: { flexDirection: 'row', gap: spacing.small },
   shrinks: { flexShrink: 1 },
