@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { device } from '../../shared/device';
 import {
   colleagueOf,
   goOffline,
@@ -23,6 +24,8 @@ import {
 
 /** Returns how to free the storage again. */
 function fillStorage() {
+  // What the app saves behind the screens fails too, and is reported.
+  device().reportError.mockImplementation();
   const save = AsyncStorage.setItem.getMockImplementation();
   AsyncStorage.setItem.mockRejectedValue(new Error('The disk is full.'));
   return () => AsyncStorage.setItem.mockImplementation(save);
