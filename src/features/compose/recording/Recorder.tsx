@@ -16,6 +16,7 @@ import { showToast } from '../../../store/toast';
 import { attachFile } from '../attaching/attachFile';
 import { Microphone } from './Microphone';
 import { styles } from './record.styles';
+import { useKeepClip } from './useKeepClip';
 import { useVoiceRecorder } from './useVoiceRecorder';
 
 export default function Recorder({ draftId }: { draftId: string }) {
@@ -24,6 +25,7 @@ export default function Recorder({ draftId }: { draftId: string }) {
   const { take, seconds, loudness, start, stop, redo } = useVoiceRecorder();
   const [isAttaching, setIsAttaching] = useState(false);
   const isRecording = take.stage === 'recording';
+  useKeepClip(draftId, take.stage === 'recorded' ? take.uri : null);
 
   const loss = {
     title: t('compose.record.discardTitle'),

@@ -1,10 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { device } from '../../../shared/device';
 import {
   attachmentIsReady,
   button,
+  openApp,
   postAs,
+  quitApp,
   refuseForGood,
   staffComposing,
   see,
@@ -44,6 +47,19 @@ test('a recorded clip is posted as audio', async () => {
 
   expect((await postAs(staff)).attachment).toMatchObject({ kind: 'audio', durationSec: 3 });
   expect(temporaryFiles()).toEqual([]);
+});
+
+test('a clip that was not yet attached survives the app being killed', async () => {
+  await recordClip();
+  // A real kill gives the screen no chance to tidy up.
+  const disk = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  jest.spyOn(device().files, 'discardTemporary').mockResolvedValueOnce();
+  await quitApp();
+  await AsyncStorage.multiSet(disk);
+
+  await openApp();
+
+  expect(await attachmentIsReady()).toBeOnTheScreen();
 });
 
 test('the timer follows the recording', async () => {

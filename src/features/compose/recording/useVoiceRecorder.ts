@@ -68,7 +68,7 @@ export function useVoiceRecorder() {
   const { uri } = take;
   useEffect(() => {
     if (!uri) return;
-    return () => void device().files.discardTemporary(uri);
+    return () => void device().files.discardTemporary(uri).catch(device().reportError);
   }, [uri]);
 
   return {

@@ -2,6 +2,7 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
+import { create } from 'zustand';
 import { device } from '../../../shared/device';
 import type { IncomingShare } from '../../../shared/device/sharing';
 import { t } from '../../../shared/i18n';
@@ -14,6 +15,8 @@ import { copyIn } from '../pipeline/copyIn';
 const FOLDER = 'shares';
 /** After this long, whoever signs in may not be who shared the file. */
 const WAIT_HOURS = 24;
+/** A kill gets a second try. A file that crashes the app must not do so at every launch. */
+const MAX_TRIES = 2;
 
 export interface WaitingShare {
   path: string;
@@ -21,6 +24,7 @@ export interface WaitingShare {
   /** Why there is no file at `path`. Only staff are told. */
   refusal: string | null;
   sharedAt: string;
+  tries: number;
 }
 
 const useInbox = createSavedStore<{ shares: WaitingShare[] }>({
@@ -28,6 +32,9 @@ const useInbox = createSavedStore<{ shares: WaitingShare[] }>({
   version: 1,
   empty: { shares: [] },
 });
+
+/** Those of the inbox that this run has yet to deal with. */
+const useUnclaimed = create<{ shares: WaitingShare[] }>(() => ({ shares: [] }));
 
 const inTurn = oneAtATime();
 
@@ -38,7 +45,8 @@ async function openInbox(): Promise<void> {
   const { files } = device();
   await useInbox.open();
   const saved = useInbox.getState().shares;
-  const shares = saved.filter(isRecent);
+  const shares = saved.filter((share) => isRecent(share) && share.tries < MAX_TRIES);
+  useUnclaimed.setState({ shares });
   if (shares.length < saved.length) await useInbox.save(() => ({ shares }));
 
   const isStray = (path: string) => !shares.some((share) => share.path === path);
@@ -51,8 +59,10 @@ async function receive({ file, release }: IncomingShare): Promise<void> {
   const refusal = file
     ? await copyIn(file, path).then(() => null, messageOf)
     : t('compose.share.noFile');
-  const share = { path, name: file?.name ?? null, refusal, sharedAt: new Date().toISOString() };
+  const sharedAt = new Date().toISOString();
+  const share = { path, name: file?.name ?? null, refusal, sharedAt, tries: 0 };
   await useInbox.save(({ shares }) => ({ shares: [...shares, share] })).finally(release);
+  useUnclaimed.setState(({ shares }) => ({ shares: [...shares, share] }));
 }
 
 /** Keeps the share that started the app, and each later one, whether or not anybody is signed in. */
@@ -63,13 +73,25 @@ export function useKeepShares(): void {
   }, []);
 }
 
-export const useNextShare = () => useInbox(({ shares }) => shares[0]);
+export const useNextShare = () => useUnclaimed(({ shares }) => shares[0]);
 
-/** The share stops waiting, and its file stays. */
-export const claimShare = ({ path }: WaitingShare) =>
-  useInbox.save(({ shares }) => ({ shares: shares.filter((share) => share.path !== path) }));
+const without = (shares: WaitingShare[], { path }: WaitingShare) =>
+  shares.filter((share) => share.path !== path);
+
+function stopOffering(share: WaitingShare): void {
+  useUnclaimed.setState(({ shares }) => ({ shares: without(shares, share) }));
+}
+
+/** The share stops waiting, but stays on disk in case of a kill. */
+export function claimShare(share: WaitingShare): Promise<void> {
+  stopOffering(share);
+  const tried = { ...share, tries: share.tries + 1 };
+  return useInbox.save(({ shares }) => ({ shares: [tried, ...without(shares, share)] }));
+}
 
 export async function removeShare(share: WaitingShare): Promise<void> {
-  await device().files.remove(share.path);
-  if (useInbox.getState().shares.includes(share)) await claimShare(share);
+  stopOffering(share);
+  await useInbox
+    .save(({ shares }) => ({ shares: without(shares, share) }))
+    .finally(() => device().files.remove(share.path));
 }

@@ -17,6 +17,7 @@ import {
   restartApp,
   sample,
   shareIntoApp,
+  signInPhoneAs,
   staffComposing,
   storedFiles,
   see,
@@ -73,6 +74,36 @@ test('a share waits for sign-in, even if the app is killed meanwhile', async () 
   await openAppAs(await ownerOf('Physics'));
 
   expect(await attachmentIsReady()).toBeOnTheScreen();
+});
+
+describe('a shared video whose compression is cut short by a kill', () => {
+  async function killWhileCompressing() {
+    const { compressVideo } = device();
+    compressVideo.mockClear().mockImplementationOnce(() => new Promise(() => {}));
+    await openApp();
+    await waitFor(() => expect(compressVideo).toHaveBeenCalled());
+    await quitApp();
+  }
+
+  beforeEach(async () => {
+    await signInPhoneAs(await ownerOf('Physics'));
+    await shareIntoApp(sample('clip-with-gps.mp4'));
+    await killWhileCompressing();
+  });
+
+  test('is attached at the next launch', async () => {
+    await openApp();
+
+    expect(await attachmentIsReady()).toBeOnTheScreen();
+  });
+
+  test('is dropped the second time, in case it is the cause', async () => {
+    await killWhileCompressing();
+
+    await openApp();
+
+    await waitFor(() => expect(storedFiles()).toEqual([]));
+  });
 });
 
 test('a share that nobody signs in for is dropped after a day', async () => {

@@ -38,7 +38,6 @@ async function takeIn(share: WaitingShare, open: (draftId: string) => void) {
   await saveDraft(draft);
   open(draft.noticeId);
   const file = { uri: device().files.uriOf(share.path), name: share.name };
-  // Claimed at once, so that a file which crashes the app cannot do so at every launch.
   await Promise.all([attachFile(draft.noticeId, file), claimShare(share)]);
 }
 
