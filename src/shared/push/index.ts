@@ -72,7 +72,7 @@ export async function stopPushes(): Promise<void> {
   await Promise.all([closeTray(), unregister()]);
 }
 
-/** What the system runs now and then while the app is closed. */
+/** For when the app is closed, and has no socket to hear pushes on. */
 export async function checkForPushesInBackground(): Promise<void> {
   await restoreSession();
   if (!currentRecipient()) return stopPushes();

@@ -1,8 +1,10 @@
 import { newcomer, physics } from '../../../dev/testing/people';
 import { fakePush, loseServer, quitApp, signInPhoneAs } from '../../../dev/testing/phone';
+import { device } from '../device';
 import * as pushService from '../services/push';
 import { endSession } from '../session';
 import { catchUpOnPushes, checkForPushesInBackground, stopPushes } from '.';
+import * as record from './record';
 import { showPush, withdrawPush } from './tray';
 
 const inTray = () => fakePush().tray.map(({ title }) => title);
@@ -157,4 +159,17 @@ describe('a late reply', () => {
 
     expect(inTray()).toEqual(['Lab moved']);
   });
+});
+
+test('a full phone shows each missed notice, and only once', async () => {
+  const { staff } = await registeredStudent();
+  await staff.post({ title: 'Lab moved' });
+  await staff.post({ title: 'Exam timetable' });
+  const show = jest.spyOn(device().push, 'show');
+  const save = jest.spyOn(record, 'savePushRecord').mockRejectedValue(new Error('Disk full'));
+  device().reportError.mockImplementation();
+
+  await catchUpOnPushes().then(catchUpOnPushes).finally(save.mockRestore);
+
+  expect(show).toHaveBeenCalledTimes(2);
 });

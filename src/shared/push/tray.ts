@@ -25,7 +25,15 @@ export const showPush = (push: Push, recipient = currentRecipient()) =>
     const isShowing = (await device().push.permission()) === 'granted';
     const body = t('push.from', { author: push.authorName, department: push.departmentName });
     if (isShowing) await device().push.show({ noticeId, title, body });
-    await savePushRecord({ announcements: [...announcements, { noticeId, expiresAt, isShowing }] });
+    try {
+      await savePushRecord({
+        announcements: [...announcements, { noticeId, expiresAt, isShowing }],
+      });
+    } catch (error) {
+      // On a full phone, only memory can keep it from sounding again.
+      oldNews.add(noticeId);
+      device().reportError(error);
+    }
   });
 
 export function withdrawPush(noticeId: string): Promise<void> {
