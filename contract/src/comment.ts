@@ -28,6 +28,11 @@ export interface CommentPage {
   nextCursor: string | null;
 }
 
+/** Deleted, or hidden from the reader. A phone takes these out of its saved copies. */
+export interface RemovedComments {
+  comments: Pick<Comment, 'id' | 'noticeId'>[];
+}
+
 export interface ModerationRow extends Comment {
   noticeTitle: string;
   /** Hidden by reports rather than by staff. */

@@ -45,6 +45,7 @@ const TABLE = `
   POST   /notices/:id/reactions                    401 404 404 404 200 200 200
   GET    /notices/:id/comments                     401 404 404 404 200 200 200
   POST   /notices/:id/comments                     401 404 404 404 201 201 201
+  GET    /comments/removed                         401 200 200 200 200 200 200
   DELETE /comments/:id                             401 404 404 404 403 204 404
   POST   /comments/:id/report                      401 404 404 404 200 403 403
   POST   /comments/:id/hide                        401 404 404 404 403 200 200

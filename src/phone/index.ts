@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
+import { runInBackground } from '../shared/background';
 import type { Device } from '../shared/device';
-import { checkForPushesInBackground } from '../shared/push';
 import { compressVideo } from './compressVideo';
 import { reportError, startCrashReports } from './crashReports';
 import { database } from './database';
@@ -41,6 +41,6 @@ export function preparePhone(): void {
   startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
   // Left on, iOS asks a Google address every minute. The app asks its own server instead.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  setUpNotifications(checkForPushesInBackground);
+  setUpNotifications(runInBackground);
   sharing.removeCopies().catch(reportError);
 }

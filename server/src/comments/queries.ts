@@ -4,6 +4,7 @@ import {
   type Comment,
   type CommentPage,
   type NewComment,
+  type RemovedComments,
 } from '@pinweek/contract';
 import type { Db } from '../db/database';
 import { LIMIT_TO_A_PAGE, readCursor, toPage } from '../http/paging';
@@ -29,6 +30,22 @@ export async function readComments(
   );
   const { rows, nextCursor } = toPage(found);
   return { comments: rows, nextCursor };
+}
+
+export async function readRemovedComments(db: Db, reader: Actor): Promise<RemovedComments> {
+  const comments = await db.rows<RemovedComments['comments'][number]>(
+    `SELECT c.id, c.notice_id AS "noticeId"
+     FROM comments c
+     JOIN notices n ON n.id = c.notice_id
+     WHERE c.department_id = $3
+       AND c.status <> 'visible'
+       AND (c.status = 'deleted' OR (NOT $2 AND c.author_id IS DISTINCT FROM $1))
+       AND can_see(n, $3, $4)
+     ORDER BY c.created_at DESC
+     LIMIT 1000`,
+    [reader.id, isStaffMember(reader), reader.departmentId, reader.space],
+  );
+  return { comments };
 }
 
 /** Finds it whoever may see it: the caller decides that. */

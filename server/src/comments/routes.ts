@@ -7,7 +7,7 @@ import { limitPerUser } from '../http/rateLimits';
 import { findVisibleNotice, lockVisibleNotice } from '../notices/visibility';
 import { lockVisibleComment } from './access';
 import { deleteComment, postComment } from './commenting';
-import { readComments } from './queries';
+import { readComments, readRemovedComments } from './queries';
 
 export const COMMENT_LIMIT = {
   limit: 120,
@@ -31,6 +31,10 @@ export function addCommentRoutes(router: IRouter, { db, countsChanged }: Context
     });
     if (isNew) countsChanged(comment.noticeId);
     res.status(isNew ? 201 : 200).json(comment);
+  });
+
+  router.get('/comments/removed', async (req, res) => {
+    res.json(await readRemovedComments(db, callerOf(req)));
   });
 
   router.delete('/comments/:id', async (req, res) => {

@@ -1,7 +1,9 @@
 import type { Notice, NoticePage } from '@pinweek/contract';
 import { queryClient } from '../api/queryClient';
-import { changeSavedNotice, readIndex, retryFile } from '../offline/cache';
+import { changeSavedNotice, readIndex, readSavedCommentIds, retryFile } from '../offline/cache';
+import { fetchRemovedComments } from '../services/comments';
 import { fetchNotices } from '../services/notices';
+import { removeComment } from './commentQueries';
 import { findNotice, noticeListQuery } from './noticeQueries';
 
 /** A page may have been read before an edit that the socket has brought since. */
@@ -15,10 +17,10 @@ async function refreshSavedCopy(fetched: Notice): Promise<void> {
 }
 
 /**
- * Puts right what was edited, deleted or retargeted while the phone was away. It reads the board
- * back as far as the oldest saved notice, and asks by id only about those that it did not meet.
+ * Reads the board back as far as the oldest saved notice, and asks by id only about those that
+ * it did not meet.
  */
-export async function checkSavedNotices(signal: AbortSignal): Promise<void> {
+async function checkNotices(signal: AbortSignal): Promise<void> {
   let unmet = await readIndex();
   if (unmet.length === 0) return;
 
@@ -43,4 +45,20 @@ export async function checkSavedNotices(signal: AbortSignal): Promise<void> {
     const { notice } = await findNotice(id);
     if (notice) await refreshSavedCopy(notice);
   }
+}
+
+async function checkComments(signal: AbortSignal): Promise<void> {
+  const savedIds = await readSavedCommentIds();
+  if (savedIds.size === 0 || signal.aborted) return;
+
+  const { comments } = await fetchRemovedComments();
+  for (const { id, noticeId } of comments) {
+    if (savedIds.has(id)) removeComment(noticeId, id);
+  }
+}
+
+/** Puts right what was edited, deleted, retargeted or hidden while the phone was away. */
+export async function checkSavedNotices(signal: AbortSignal): Promise<void> {
+  await checkNotices(signal);
+  await checkComments(signal);
 }

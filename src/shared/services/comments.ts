@@ -1,8 +1,15 @@
-import type { Comment, CommentPage, Moderation, NewComment } from '@pinweek/contract';
+import type {
+  Comment,
+  CommentPage,
+  Moderation,
+  NewComment,
+  RemovedComments,
+} from '@pinweek/contract';
 import { http } from '../api/http';
 
 export const fetchComments = (noticeId: string, cursor?: string) =>
   http.get<CommentPage>(`/notices/${noticeId}/comments`, { cursor });
+export const fetchRemovedComments = () => http.get<RemovedComments>('/comments/removed');
 export const createComment = (noticeId: string, comment: NewComment) =>
   http.post<Comment>(`/notices/${noticeId}/comments`, comment);
 export const deleteComment = (id: string) => http.delete(`/comments/${id}`);

@@ -1,8 +1,9 @@
 import { MAX_CACHED_FILE_BYTES } from '@pinweek/contract';
 import { sample } from '../../../../dev/testing/files';
 import { madeUpBoard, madeUpNotice } from '../../../../dev/testing/notices';
-import { physics } from '../../../../dev/testing/people';
+import { physics, studentOf } from '../../../../dev/testing/people';
 import { loseServer, quitApp, regainServer, signInPhoneAs } from '../../../../dev/testing/phone';
+import { runInBackground } from '../../background';
 import { device } from '../../device';
 import { checkSavedNotices } from '../../hooks/checkSavedNotices';
 import * as noticeService from '../../services/notices';
@@ -28,7 +29,7 @@ async function cacheAndNotice() {
   const { staff, ug, pg } = await physics();
   await signInPhoneAs(ug);
   await openCache(ug.user);
-  return { ug, pg, notice: await staff.post({ file: sample('timetable.pdf') }) };
+  return { staff, ug, pg, notice: await staff.post({ file: sample('timetable.pdf') }) };
 }
 
 async function saveWhole(notice) {
@@ -150,4 +151,39 @@ test('absence from the board alone does not remove a saved notice', async () => 
   await makeContact();
 
   expect(await readSavedNotice(notice.id)).not.toBeNull();
+});
+
+test('a comment that was hidden while the phone was away goes at the next contact', async () => {
+  const { staff, ug, notice } = await cacheAndNotice();
+  const rude = await (await studentOf(staff, 'ug')).comment(notice, 'Something rude');
+  await staff.comment(notice, 'Room 214');
+  await saveWhole(notice);
+  await saveComments(notice.id, await ug.comments(notice));
+  await staff.hide(rude);
+
+  await makeContact();
+
+  expect(await readSavedComments(notice.id)).toMatchObject([{ text: 'Room 214' }]);
+});
+
+test("a gone notice's words do not linger in the search index", async () => {
+  await cacheAndNotice();
+  const notice = madeUpNotice({ title: 'qzx' });
+  await saveNotice(notice);
+
+  await forgetNotice(notice.id);
+
+  const traces = "SELECT id FROM notice_search_data WHERE instr(block, CAST('qzx' AS BLOB))";
+  expect(await device().database.all(traces, [])).toEqual([]);
+});
+
+test('a notice that expires while the app is closed goes at the next background run', async () => {
+  const { notice } = await cacheAndNotice();
+  await saveWhole(notice);
+  await quitApp();
+  jest.useFakeTimers({ advanceTimers: true, now: Date.parse(notice.expiresAt) });
+
+  await runInBackground();
+
+  expect([await savedRows(), await savedFiles()]).toEqual([[], []]);
 });

@@ -1,6 +1,6 @@
 import type { Comment } from '@pinweek/contract';
 import { onShelf } from './shelf';
-import { selectComments, updateComments } from './tables';
+import { selectCommentIds, selectComments, updateComments } from './tables';
 
 /** Replaces a saved notice's comments. Does nothing for a notice that is not saved. */
 export async function saveComments(noticeId: string, comments: Comment[]): Promise<void> {
@@ -10,6 +10,10 @@ export async function saveComments(noticeId: string, comments: Comment[]): Promi
 /** Null when none were ever saved. */
 export function readSavedComments(noticeId: string): Promise<Comment[] | null> {
   return onShelf((shelf) => selectComments(shelf, noticeId));
+}
+
+export async function readSavedCommentIds(): Promise<Set<string>> {
+  return new Set(await onShelf(selectCommentIds));
 }
 
 export async function changeSavedComments(

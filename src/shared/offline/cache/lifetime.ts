@@ -4,7 +4,7 @@ import { indexFilesOnDisk, removeAllFiles, removeStrayFiles } from './files';
 import { forgetExpired } from './notices';
 import { setUpDatabase } from './schema';
 import { onDatabase, onShelf } from './shelf';
-import { deleteAllNotices, deleteOtherReaders, selectIndex } from './tables';
+import { deleteAllExcept, selectIndex } from './tables';
 
 /** Also clears away whatever an earlier reader left, should the app have been killed as they went. */
 export async function openCache({ id, departmentId, space }: Actor): Promise<void> {
@@ -15,7 +15,7 @@ export async function openCache({ id, departmentId, space }: Actor): Promise<voi
     await setUpDatabase(shelf.db);
     useCacheIndex.setState({ notices: await selectIndex(shelf) });
     await removeStrayFiles();
-    await deleteOtherReaders(shelf);
+    await deleteAllExcept(shelf.db, shelf.reader);
   });
   await forgetExpired();
 }
@@ -31,6 +31,6 @@ export async function closeCache(): Promise<void> {
     useCacheIndex.setState({ notices: [] });
     await removeAllFiles();
     await setUpDatabase(db);
-    await deleteAllNotices(db);
+    await deleteAllExcept(db, null);
   });
 }

@@ -114,19 +114,23 @@ export async function selectPage(
   return { notices, nextCursor: last ? positionOf(last) : null };
 }
 
-export function deleteNotices({ db, reader }: Shelf, ids: string[]): Promise<void> {
-  return db.run('DELETE FROM notices WHERE reader = ? AND id IN (SELECT value FROM json_each(?))', [
+/** The search index only marks a row as deleted. Merging it takes the text out. */
+function scrubSearchIndex(db: Database): Promise<void> {
+  return db.exec("INSERT INTO notice_search (notice_search) VALUES ('optimize')");
+}
+
+export async function deleteNotices({ db, reader }: Shelf, ids: string[]): Promise<void> {
+  await db.run('DELETE FROM notices WHERE reader = ? AND id IN (SELECT value FROM json_each(?))', [
     reader,
     JSON.stringify(ids),
   ]);
+  await scrubSearchIndex(db);
 }
 
-export function deleteAllNotices(db: Database): Promise<void> {
-  return db.run('DELETE FROM notices', []);
-}
-
-export function deleteOtherReaders({ db, reader }: Shelf): Promise<void> {
-  return db.run('DELETE FROM notices WHERE reader <> ?', [reader]);
+/** With no reader, that is every notice. */
+export async function deleteAllExcept(db: Database, reader: string | null): Promise<void> {
+  await db.run('DELETE FROM notices WHERE reader IS NOT ?', [reader]);
+  await scrubSearchIndex(db);
 }
 
 export async function selectComments({ db, reader }: Shelf, id: string): Promise<Comment[] | null> {
@@ -135,6 +139,16 @@ export async function selectComments({ db, reader }: Shelf, id: string): Promise
     [reader, id],
   );
   return row?.comments ? JSON.parse(row.comments) : null;
+}
+
+export async function selectCommentIds({ db, reader }: Shelf): Promise<string[]> {
+  const rows = await db.all<{ id: string }>(
+    `SELECT comment.value ->> 'id' AS id
+     FROM notices, json_each(comments) AS comment
+     WHERE reader = ?`,
+    [reader],
+  );
+  return rows.map(({ id }) => id);
 }
 
 export function updateComments(
