@@ -1,14 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import {
+  goOffline,
   openApp,
   openAppAs,
   physics,
   quitApp,
+  restartApp,
   see,
   signInPhoneAs,
   tap,
 } from '../../dev/testing/app';
+import { openLiveAppAs, openNotice, readNotice } from '../../dev/testing/reading';
 import { device } from '../shared/device';
 import * as dates from '../shared/utils/dates';
 
@@ -52,6 +55,19 @@ test('a keychain that cannot be read does not sign the user out', async () => {
   await tap('Try again');
 
   await see('Physics');
+});
+
+test('an offline start knows the size of each space', async () => {
+  const { staff } = await physics();
+  const notice = await staff.post();
+  await openLiveAppAs(staff);
+  await readNotice(notice);
+  await goOffline();
+
+  await restartApp();
+  await openNotice(notice);
+
+  await see(/Seen by 0 of 1 student/);
 });
 
 test('a render error is reported, and shows the recovery screen', async () => {

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { fetchDepartment } from '../services/departments';
 import { queryClient } from '../api/queryClient';
 import { refreshQueries } from '../api/refreshQueries';
+import { rememberDepartment, rememberedDepartment } from '../session';
 import { useOnActionSettled } from './useQueue';
 import { useServerEvent } from './useServerEvent';
 import { useMember } from './useUser';
@@ -14,10 +16,17 @@ export function useDepartment() {
   return useQuery({
     queryKey: [DEPARTMENT, departmentId],
     queryFn: () => fetchDepartment(departmentId),
+    initialData: () => rememberedDepartment(departmentId),
+    initialDataUpdatedAt: 0,
   });
 }
 
 export function useLiveDepartment(): void {
+  const department = useDepartment().data;
+  useEffect(() => {
+    if (department) void rememberDepartment(department);
+  }, [department]);
+
   useOnActionSettled((outcome) => {
     if (outcome.kind !== 'department') return;
     queryClient.setQueryData([DEPARTMENT, outcome.department.id], outcome.department);

@@ -2,7 +2,7 @@
  * The life of a sign-in, and what the phone opens and forgets at each step of it. The app starts
  * signed in only if it finds both a token and a user, so a kill between two writes is a sign-out.
  */
-import type { User } from '@pinweek/contract';
+import type { Department, User } from '@pinweek/contract';
 import { createSavedStore } from '../../store/savedStore';
 import { currentSession, useSessionStore, type Session } from '../../store/session';
 import { showToast } from '../../store/toast';
@@ -13,11 +13,16 @@ import { revokeToken } from '../services/account';
 import { oneAtATime } from '../utils/oneAtATime';
 import { closeAccountData, forgetDepartmentData, openAccountData } from './accountData';
 
+interface LastUser {
+  user: User | null;
+  department: Department | null;
+}
+
 /** Lets the app open signed in with no connection. */
-const lastUser = createSavedStore<{ user: User | null }>({
+const lastUser = createSavedStore<LastUser>({
   name: 'user',
   version: 1,
-  empty: { user: null },
+  empty: { user: null, department: null },
 });
 
 const inTurn = oneAtATime();
@@ -45,7 +50,12 @@ export const restoreSession = () =>
 async function remember({ token, user }: Session): Promise<void> {
   await lastUser.erase();
   await device().tokens.write(token);
-  await lastUser.save(() => ({ user }));
+  await lastUser.save(() => ({ user, department: null }));
+}
+
+/** Does nothing if a full phone could not keep this sign-in's token. */
+async function rememberChanges({ token }: Session, changes: Partial<LastUser>): Promise<void> {
+  if ((await device().tokens.read()) === token) await lastUser.save(() => changes);
 }
 
 export const beginSession = (session: Session) =>
@@ -66,8 +76,22 @@ export const updateSessionUser = (user: User) =>
       session.user.departmentId !== user.departmentId || session.user.space !== user.space;
     if (hasMoved) await forgetDepartmentData();
     useSessionStore.setState({ session: { ...session, user } });
-    await lastUser.save(() => ({ user })).catch(device().reportError);
+    const changes = hasMoved ? { user, department: null } : { user };
+    await rememberChanges(session, changes).catch(device().reportError);
   });
+
+/** Keeps the spaces' sizes and comment switches for a start with no connection. */
+export const rememberDepartment = (department: Department) =>
+  inTurn(async () => {
+    const session = currentSession();
+    if (session?.user.departmentId !== department.id) return;
+    await rememberChanges(session, { user: session.user, department }).catch(device().reportError);
+  });
+
+export function rememberedDepartment(id: string): Department | undefined {
+  const { department } = lastUser.getState();
+  return department?.id === id ? department : undefined;
+}
 
 /** For a sign-in that the server has already ended. */
 export const endSession = () =>
