@@ -49,6 +49,7 @@ async function showReading(browser: Browser) {
   await tap(phone, /^Exams Office.*Exam timetable/);
   await phone.getByText('Available offline').waitFor();
   await save(phone, 'notice');
+  await phone.erase();
 }
 
 async function showScanning(browser: Browser, camera: Camera) {
@@ -63,8 +64,9 @@ async function showScanning(browser: Browser, camera: Camera) {
   await tap(phone, 'Take photo');
   await tap(phone, 'Review 1 page');
   await phone.getByText('One PDF').waitFor();
-  await tap(phone, /^Page 1/);
+  await tap(phone, 'Adjust page 1');
   await save(phone, 'scanner');
+  await phone.erase();
 }
 
 async function takeScreenshots() {
