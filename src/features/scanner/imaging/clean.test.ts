@@ -71,7 +71,7 @@ describe('a circular under a shadow', () => {
 test('a page that is found has no desk along its edges', () => {
   const { photo } = drawScene(skia, 'on a desk', 1);
 
-  const page = finished({ photo, corners: findPage(photo).corners }, 'original');
+  const page = finished({ photo, corners: findPage(photo).edits.corners }, 'original');
 
   const { width, height } = page;
   const edges = [
@@ -97,6 +97,12 @@ test('words that touch the edge of the page are not taken for desk', () => {
   const page = finished({ photo: plainPhoto(SHEET, '#ddd', words) });
 
   expect(median(brightnessIn(page, words[5]))).toBeLessThan(60);
+});
+
+test('the transparent parts of a PNG become white paper', () => {
+  const page = finished({ photo: plainPhoto(SHEET, 'transparent') });
+
+  expect(median(brightnessIn(page, FOOT_MARGIN, A4))).toBeGreaterThan(245);
 });
 
 test('a dark poster keeps its light lettering on a dark ground', () => {

@@ -1,10 +1,10 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import { turnCorners, type Corners, type Size } from '../detection/corners';
-import { clean } from './clean';
-import { decode, resize, scaleSize, sizeOf } from './images';
-import { straighten } from './straighten';
-import { inStudio, type Engine, type Studio } from './studio';
+import { drawClean } from './clean';
+import { resize, scaleSize, sizeOf } from './images';
+import { cutOut, drawStraight } from './straighten';
+import type { Studio } from './studio';
 
 export type Finish = 'document' | 'greyscale' | 'original';
 
@@ -18,22 +18,22 @@ export type RenderedPage = Size & { jpeg: Uint8Array };
 /** About 190 dots an inch on A4, and small enough that 30 pages stay under 15 MB. */
 export const PRINT_LIMITS = { longestSide: 2200, maxBytes: 480_000 };
 
+export const GRID_LIMITS = { longestSide: 600 };
+
 /** Below the last of these, a smaller picture reads better than a rougher one. */
 const JPEG_QUALITIES = [80, 65, 50, 40];
 const SHRINK_STEP = 0.8;
 
 export function drawPage(
-  engine: Engine,
-  photo: Uint8Array,
+  studio: Studio,
+  photo: SkImage,
   { corners, quarterTurns, finish }: PageEdits,
   { longestSide, maxBytes = Infinity }: PageLimits,
 ): RenderedPage {
-  return inStudio(engine, (studio) => {
-    const turned = turnCorners(corners, quarterTurns);
-    const straight = straighten(studio, decode(studio, photo), turned, longestSide);
-    const finished = finish === 'original' ? straight : clean(studio, straight, finish);
-    return encodeWithin(studio, finished, maxBytes);
-  });
+  const cutout = cutOut(studio, photo, turnCorners(corners, quarterTurns), longestSide);
+  const page =
+    finish === 'original' ? drawStraight(studio, cutout) : drawClean(studio, cutout, finish);
+  return encodeWithin(studio, page, maxBytes);
 }
 
 function encodeWithin(studio: Studio, page: SkImage, maxBytes: number): RenderedPage {

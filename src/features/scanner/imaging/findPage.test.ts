@@ -2,11 +2,19 @@ import * as skia from '@shopify/react-native-skia';
 
 import { findPage } from '.';
 import { distance, isConvex, WHOLE_PHOTO } from '../detection/corners';
+import { detectPage } from '../detection/detectPage';
+import { decode } from './images';
+import { inStudio } from './studio';
 import { overlap, shareCutOff } from './testing/overlap';
 import { plainPhoto } from './testing/pictures';
 import { drawScene } from './testing/scenes';
+import { makeThumbnail } from './thumbnail';
 
 const UNSURE = { corners: WHOLE_PHOTO, sure: false };
+
+function detectIn(photo) {
+  return inStudio(skia, (studio) => detectPage(makeThumbnail(studio, decode(studio, photo))));
+}
 
 test.each([
   'on a desk',
@@ -25,32 +33,32 @@ test.each([
 ])('a sheet %s is found', (kind) => {
   const { photo, corners } = drawScene(skia, kind, 1);
 
-  expect(overlap(findPage(photo).corners, corners)).toBeGreaterThan(0.95);
+  expect(overlap(detectIn(photo).corners, corners)).toBeGreaterThan(0.95);
 });
 
 describe.each([1, 2, 3, 4, 5])('scene %i', (seed) => {
   test.each(['running off the photo', 'filling the photo', 'missing from the photo'])(
     'with the sheet %s, nothing is cropped',
     (kind) => {
-      expect(findPage(drawScene(skia, kind, seed).photo)).toEqual(UNSURE);
+      expect(detectIn(drawScene(skia, kind, seed).photo)).toEqual(UNSURE);
     },
   );
 });
 
 test('a bold table on a sheet that runs off the photo is not taken for a spiral binding', () => {
-  expect(findPage(drawScene(skia, 'running off the photo', 252).photo)).toEqual(UNSURE);
+  expect(detectIn(drawScene(skia, 'running off the photo', 252).photo)).toEqual(UNSURE);
 });
 
 test('a line that slants across a letterhead is not taken for the top of the sheet', () => {
   const { photo, corners } = drawScene(skia, 'with a dark letterhead', 116);
 
-  expect(shareCutOff(corners, findPage(photo).corners)).toBeLessThan(0.03);
+  expect(shareCutOff(corners, detectIn(photo).corners)).toBeLessThan(0.03);
 });
 
 test('the corners of a page that is found run clockwise from its top left', () => {
   const scene = drawScene(skia, 'tilted', 3);
 
-  const { corners, sure } = findPage(scene.photo);
+  const { corners, sure } = detectIn(scene.photo);
 
   expect(sure).toBe(true);
   expect(isConvex(corners)).toBe(true);
@@ -61,7 +69,13 @@ test.each([
   [1, 1],
   [2400, 3],
 ])('a photo of %i by %i pixels is kept whole', (width, height) => {
-  expect(findPage(plainPhoto({ width, height }, 'grey'))).toEqual(UNSURE);
+  expect(detectIn(plainPhoto({ width, height }, 'grey'))).toEqual(UNSURE);
+});
+
+test('a page that is found comes with a preview of the sheet alone', () => {
+  const { preview } = findPage(drawScene(skia, 'on a desk', 1).photo);
+
+  expect(preview.height / preview.width).toBeCloseTo(Math.SQRT2, 1);
 });
 
 test('bytes that are no picture are refused', () => {

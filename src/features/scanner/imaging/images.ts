@@ -1,15 +1,19 @@
-import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkPaint, SkShader } from '@shopify/react-native-skia';
 
 import type { Size } from '../detection/corners';
 import type { Thumbnail } from '../detection/plane';
 import type { Studio } from './studio';
 
-export function decode({ Skia, keep }: Studio, encoded: Uint8Array): SkImage {
+/** Whatever is transparent in a PNG comes out white. */
+export function decode(studio: Studio, encoded: Uint8Array): SkImage {
+  const { Skia, AlphaType, keep } = studio;
   // On a phone Skia reads the whole buffer behind a view, so it gets a buffer of its own.
   const data = keep(Skia.Data.fromBytes(new Uint8Array(encoded)));
   const image = Skia.Image.MakeImageFromEncoded(data);
   if (!image) throw new Error('The photo could not be decoded.');
-  return keep(image);
+  keep(image);
+  if (image.getImageInfo().alphaType === AlphaType.Opaque) return image;
+  return drawImage(studio, sizeOf(image), (canvas) => canvas.drawImage(image, 0, 0));
 }
 
 export function sizeOf(image: SkImage): Size {
@@ -45,22 +49,38 @@ export function drawImage(
 }
 
 /**
- * A paint that shows the image at another size. Mipmaps make every source pixel count when
- * shrinking. They need a shader: on a phone, `drawImageRect` is strict and leaves them out.
+ * Shows an image through a 3×3 matrix. A shader is a recipe for pixels, and costs nothing until it
+ * is painted. Mipmaps make every source pixel count when shrinking (on a phone, `drawImageRect`
+ * leaves them out). The nearest one will do: blending two takes five times as long.
  */
-export function imagePaint(studio: Studio, image: SkImage, size: Size): SkPaint {
+export function imageShader(studio: Studio, image: SkImage, matrix: number[]): SkShader {
   const { Skia, FilterMode, MipmapMode, TileMode, keep } = studio;
-  const scale = keep(Skia.Matrix());
-  scale.scale(size.width / image.width(), size.height / image.height());
-  const mipmaps = size.width < image.width() ? MipmapMode.Linear : MipmapMode.None;
   const { Clamp } = TileMode;
+  const placed = keep(Skia.Matrix(matrix));
+  return keep(image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.Nearest, placed));
+}
+
+export function stretched(studio: Studio, image: SkImage, { width, height }: Size): SkShader {
+  const rows = [
+    [width / image.width(), 0, 0],
+    [0, height / image.height(), 0],
+    [0, 0, 1],
+  ];
+  return imageShader(studio, image, rows.flat());
+}
+
+export function paintWith({ Skia, keep }: Studio, shader: SkShader): SkPaint {
   const paint = keep(Skia.Paint());
-  paint.setShader(keep(image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, mipmaps, scale)));
+  paint.setShader(shader);
   return paint;
 }
 
+export function drawShader(studio: Studio, shader: SkShader, size: Size): SkImage {
+  return drawImage(studio, size, (canvas) => canvas.drawPaint(paintWith(studio, shader)));
+}
+
 export function resize(studio: Studio, image: SkImage, size: Size): SkImage {
-  return drawImage(studio, size, (canvas) => canvas.drawPaint(imagePaint(studio, image, size)));
+  return drawShader(studio, stretched(studio, image, size), size);
 }
 
 export function readPixels(studio: Studio, image: SkImage): Thumbnail {

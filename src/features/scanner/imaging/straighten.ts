@@ -1,31 +1,39 @@
-import type { SkImage } from '@shopify/react-native-skia';
+import type { SkImage, SkShader } from '@shopify/react-native-skia';
 
 import { mapCorners, type Corners, type Size } from '../detection/corners';
-import { drawImage, imagePaint, resize, scaleSize, sizeOf } from './images';
 import { pageToPhoto, trueSize } from '../detection/perspective';
+import { drawShader, imageShader, resize, scaleSize, sizeOf } from './images';
 import type { Studio } from './studio';
+
+/** A sheet that is still in its photo, and the size that it will have as a page. */
+export type Cutout = { photo: SkImage; corners: Corners; size: Size };
 
 /** Skia has no mipmaps under perspective: shrinking further than this would drop thin strokes. */
 const SMALLEST_DIRECT_SCALE = 0.6;
 
-/** Cuts the sheet out of the photo as an upright rectangle. It is never enlarged. */
-export function straighten(
+/** Sizes the page, which is never enlarged. A photo that is much too big for it is shrunk first. */
+export function cutOut(
   studio: Studio,
   photo: SkImage,
   corners: Corners,
   longestSide: number,
-): SkImage {
+): Cutout {
   const photoSize = sizeOf(photo);
   const sheet = trueSize(inPixels(corners, photoSize), photoSize);
   const scale = Math.min(longestSide / Math.max(sheet.width, sheet.height), 1);
   const size = scaleSize(sheet, scale);
-  const source =
-    scale < SMALLEST_DIRECT_SCALE ? resize(studio, photo, scaleSize(photoSize, scale)) : photo;
+  if (scale >= SMALLEST_DIRECT_SCALE) return { photo, corners, size };
+  return { photo: resize(studio, photo, scaleSize(photoSize, scale)), corners, size };
+}
 
-  return drawImage(studio, size, (canvas) => {
-    canvas.concat(invert(pageToPhoto(inPixels(corners, sizeOf(source)), size)));
-    canvas.drawPaint(imagePaint(studio, source, sizeOf(source)));
-  });
+/** Shows the sheet as an upright rectangle. */
+export function straightened(studio: Studio, { photo, corners, size }: Cutout): SkShader {
+  const photoToPage = invert(pageToPhoto(inPixels(corners, sizeOf(photo)), size));
+  return imageShader(studio, photo, photoToPage);
+}
+
+export function drawStraight(studio: Studio, cutout: Cutout): SkImage {
+  return drawShader(studio, straightened(studio, cutout), cutout.size);
 }
 
 function inPixels(corners: Corners, { width, height }: Size): Corners {

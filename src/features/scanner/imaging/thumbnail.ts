@@ -1,13 +1,12 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
 import { THUMBNAIL_SIDE } from '../detection/detectPage';
 import type { Thumbnail } from '../detection/plane';
-import { decode, readPixels, resize, sizeOf, withLongestSide } from './images';
-import { inStudio, type Engine } from './studio';
+import { readPixels, resize, sizeOf, withLongestSide } from './images';
+import type { Studio } from './studio';
 
-/** The small copy of an encoded photo that the detector looks at. */
-export function makeThumbnail(engine: Engine, photo: Uint8Array): Thumbnail {
-  return inStudio(engine, (studio) => {
-    const image = decode(studio, photo);
-    const size = withLongestSide(sizeOf(image), THUMBNAIL_SIDE);
-    return readPixels(studio, resize(studio, image, size));
-  });
+/** The small copy of a photo that the detector looks at. */
+export function makeThumbnail(studio: Studio, photo: SkImage): Thumbnail {
+  const size = withLongestSide(sizeOf(photo), THUMBNAIL_SIDE);
+  return readPixels(studio, resize(studio, photo, size));
 }

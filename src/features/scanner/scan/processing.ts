@@ -5,11 +5,14 @@ import { withScanFiles } from '../../../shared/scan/storage';
 import { ShownError, throwStorageError } from '../../../shared/utils/errors';
 import type { Picture, ReadyPage, ScanPage } from '../../../store/scan';
 import { findPage, renderPage } from '../imaging';
-import type { PageEdits, PageLimits } from '../imaging/drawPage';
+import {
+  GRID_LIMITS,
+  type PageEdits,
+  type PageLimits,
+  type RenderedPage,
+} from '../imaging/drawPage';
 import { findScanPage, pageNumberOf, replacePage } from './pages';
 import { saveUpright } from './saveUpright';
-
-const GRID_LIMITS = { longestSide: 600 };
 
 /** Waiting for a timer lets the screen draw, and answer taps, before the thread is blocked again. */
 async function readAfterPause(photo: Picture): Promise<Uint8Array> {
@@ -21,18 +24,16 @@ export async function renderPhoto(photo: Picture, edits: PageEdits, limits: Page
   return renderPage(await readAfterPause(photo), edits, limits);
 }
 
-async function savePreview(photo: Picture, edits: PageEdits, path: string) {
-  const { jpeg, width, height } = await renderPhoto(photo, edits, GRID_LIMITS);
+async function savePreview({ jpeg, width, height }: RenderedPage, path: string) {
   await device().files.write(path, jpeg).catch(throwStorageError);
   return { path, width, height, sizeBytes: jpeg.length };
 }
 
 async function makeReady(page: ScanPage, newPath: () => string): Promise<ReadyPage> {
   const photo = await saveUpright(page.photo.path, newPath());
-  const { corners, sure } = findPage(await readAfterPause(photo));
-  const edits: PageEdits = { corners, quarterTurns: 0, finish: 'document' };
-  const preview = await savePreview(photo, edits, newPath());
-  const foundCorners = sure ? corners : null;
+  const { sure, edits, preview: drawn } = findPage(await readAfterPause(photo));
+  const preview = await savePreview(drawn, newPath());
+  const foundCorners = sure ? edits.corners : null;
   return { id: page.id, isReady: true, photo, foundCorners, edits, preview, needsLook: !sure };
 }
 
@@ -54,6 +55,7 @@ export const preparePage = (asked: ScanPage) =>
 
 export const saveEdits = (page: ReadyPage, edits: PageEdits) =>
   withScanFiles(async (newPath) => {
-    const preview = await savePreview(page.photo, edits, newPath());
+    const drawn = await renderPhoto(page.photo, edits, GRID_LIMITS);
+    const preview = await savePreview(drawn, newPath());
     await replacePage(page.id, { ...page, edits, preview, needsLook: false });
   });

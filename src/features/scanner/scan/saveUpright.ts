@@ -3,10 +3,8 @@ import { device } from '../../../shared/device';
 import { throwStorageError } from '../../../shared/utils/errors';
 import { redrawImage } from '../../../shared/utils/redrawImage';
 import type { Picture } from '../../../store/scan';
+import { WORKING_PHOTO } from './workingPhoto';
 
-/** About 3000 × 2250: a page that fills three quarters of the frame still prints at full size. */
-const MAX_PIXELS = 7_000_000;
-const QUALITY = 0.92;
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47];
 
 /** As a JPEG, a PNG's transparent parts could turn black. */
@@ -19,8 +17,9 @@ async function formatFor(path: string): Promise<SaveFormat> {
 /** Turns what a camera or gallery gave, perhaps sideways, huge or HEIC, into a photo to work from. */
 export async function saveUpright(fromPath: string, path: string): Promise<Picture> {
   const { files } = device();
-  const saveAs = { format: await formatFor(fromPath), compress: QUALITY };
-  const { uri, width, height } = await redrawImage(files.uriOf(fromPath), MAX_PIXELS, saveAs);
+  const { maxPixels, quality } = WORKING_PHOTO;
+  const saveAs = { format: await formatFor(fromPath), compress: quality };
+  const { uri, width, height } = await redrawImage(files.uriOf(fromPath), maxPixels, saveAs);
 
   try {
     await files.copyIn(uri, path).catch(throwStorageError);

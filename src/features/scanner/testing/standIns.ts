@@ -17,18 +17,19 @@ export const photoOf = (word) => temporaryFile({ name: 'photo.jpg', bytes: Buffe
 
 const wordIn = (bytes) => Buffer.from(bytes).toString();
 
-export const imaging = {
-  findPage: jest.fn((photo) =>
-    wordIn(photo) === 'blur'
-      ? { corners: WHOLE_PHOTO, sure: false }
-      : { corners: FOUND_CORNERS, sure: true },
-  ),
+function renderPage(photo, edits) {
+  const [width, height] = edits.quarterTurns % 2 ? [297, 210] : [210, 297];
+  return { width, height, jpeg: Buffer.from(JSON.stringify({ word: wordIn(photo), ...edits })) };
+}
 
-  renderPage(photo, edits) {
-    const [width, height] = edits.quarterTurns % 2 ? [297, 210] : [210, 297];
-    return { width, height, jpeg: Buffer.from(JSON.stringify({ word: wordIn(photo), ...edits })) };
-  },
-};
+function findPage(photo) {
+  const sure = wordIn(photo) !== 'blur';
+  const corners = sure ? FOUND_CORNERS : WHOLE_PHOTO;
+  const edits = { corners, quarterTurns: 0, finish: 'document' };
+  return { sure, edits, preview: renderPage(photo, edits) };
+}
+
+export const imaging = { findPage: jest.fn(findPage), renderPage };
 
 function manipulate(uri) {
   const word = wordIn(readFileSync(fileURLToPath(uri)));

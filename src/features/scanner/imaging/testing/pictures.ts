@@ -10,7 +10,7 @@ import { fill } from './easel';
 export function plainPhoto(size, ground, boxes = []) {
   return inStudio(skia, (studio) => {
     const image = drawImage(studio, size, (canvas) => {
-      canvas.drawPaint(fill(studio, ground));
+      canvas.clear(studio.Skia.Color(ground));
       for (const box of boxes) canvas.drawRect(box, fill(studio, box.colour));
     });
     return image.encodeToBytes();

@@ -1,6 +1,6 @@
 import type { Corners } from '../../detection/corners';
 import { pageToPhoto } from '../../detection/perspective';
-import { drawImage, imagePaint } from '../images';
+import { drawImage, paintWith, stretched } from '../images';
 import { fill, pen, type Easel } from './easel';
 
 /** Something in a scene besides the sheet, whose corners it is given in pixels. */
@@ -121,7 +121,7 @@ export const roomLight: Prop = (easel) => {
     canvas.drawPaint(fill(easel, top));
     canvas.drawRect({ x: 0, y: 1, width: 1, height: 1 }, fill(easel, bottom));
   });
-  const gradient = imagePaint(easel, tints, easel);
+  const gradient = paintWith(easel, stretched(easel, tints, easel));
   gradient.setBlendMode(easel.BlendMode.Multiply);
   easel.canvas.drawPaint(gradient);
 };

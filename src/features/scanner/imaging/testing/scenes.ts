@@ -1,5 +1,5 @@
 import { mapCorners, type Corners, type Size } from '../../detection/corners';
-import { drawImage, imagePaint, withLongestSide } from '../images';
+import { drawImage, paintWith, stretched, withLongestSide } from '../images';
 import { pageToPhoto, trueSize } from '../../detection/perspective';
 import { inStudio, type Engine } from '../studio';
 import { project, projectWhole, type Pose } from './camera';
@@ -137,6 +137,6 @@ function laySheet(easel: Easel, sheet: Sheet, corners: Corners) {
   easel.canvas.save();
   easel.canvas.concat(pageToPhoto(corners, A4));
   easel.canvas.drawRect({ x: 2, y: 3, ...A4 }, fill(easel, '#00000028'));
-  easel.canvas.drawRect({ x: 0, y: 0, ...A4 }, imagePaint(easel, printed, A4));
+  easel.canvas.drawRect({ x: 0, y: 0, ...A4 }, paintWith(easel, stretched(easel, printed, A4)));
   easel.canvas.restore();
 }
