@@ -1,4 +1,4 @@
-import { isConvex, turnCorners, WHOLE_PHOTO } from './corners';
+import { isConvex, rotateCorners, WHOLE_PHOTO } from './corners';
 
 const [topLeft, topRight, bottomRight, bottomLeft] = WHOLE_PHOTO;
 
@@ -17,9 +17,9 @@ test.each([
 });
 
 test('after a clockwise turn, the bottom left corner is at the top left', () => {
-  expect(turnCorners(WHOLE_PHOTO, 1)).toEqual([bottomLeft, topLeft, topRight, bottomRight]);
+  expect(rotateCorners(WHOLE_PHOTO, 1)).toEqual([bottomLeft, topLeft, topRight, bottomRight]);
 });
 
 test('one turn back is three turns on', () => {
-  expect(turnCorners(WHOLE_PHOTO, -1)).toEqual(turnCorners(WHOLE_PHOTO, 3));
+  expect(rotateCorners(WHOLE_PHOTO, -1)).toEqual(rotateCorners(WHOLE_PHOTO, 3));
 });

@@ -38,7 +38,7 @@ export function area([a, b, c, d]: Corners): number {
 }
 
 /** The same outline, listed from the corner that is top left after turning it clockwise. */
-export function turnCorners(corners: Corners, quarterTurns: number): Corners {
+export function rotateCorners(corners: Corners, quarterTurns: number): Corners {
   const [a, b, c, d] = corners;
-  return quarterTurns % 4 === 0 ? corners : turnCorners([d, a, b, c], quarterTurns - 1);
+  return quarterTurns % 4 === 0 ? corners : rotateCorners([d, a, b, c], quarterTurns - 1);
 }

@@ -41,6 +41,7 @@ export function findEdges({ width, height, values }: Plane): Edges {
     }
   }
 
+  // An edge is blurred over several pixels. Only the steepest of them is kept.
   const pixels = sloping.filter((pixel) => {
     const step = steps[pixel]!;
     return step > steps[pixel - across[pixel]!]! && step >= steps[pixel + across[pixel]!]!;

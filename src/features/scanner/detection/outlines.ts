@@ -23,7 +23,7 @@ const LEAST_SUPPORT = 0.35;
 /** A side adds to its outline's score only with more support than this. */
 const BREAK_EVEN = 0.55;
 
-/** Every way to drive clockwise round four tracks, with the best supported first. */
+/** Every ring of four tracks, joined by four right turns, with the best supported first. */
 export function findOutlines(tracks: Track[], size: Size): Outline[] {
   const turnsOff = new Map(tracks.map((track) => [track, findTurns(track, tracks, size)]));
   const allTurns = [...turnsOff.values()].flat();

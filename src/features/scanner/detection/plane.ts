@@ -23,7 +23,7 @@ export function isInView({ width, height }: Size, { x, y }: Point): boolean {
   return x >= 0 && y >= 0 && x <= width - 1 && y <= height - 1;
 }
 
-export function valueAt(plane: Plane, point: Point): number {
+export function brightnessAt(plane: Plane, point: Point): number {
   return plane.values[nearestPixel(plane, point)]!;
 }
 

@@ -2,14 +2,14 @@ import type { Point } from './corners';
 import { pointAt } from './line';
 import { mean, median, range, shareOf } from './numbers';
 import type { Side } from './outlines';
-import { colourAt, isInView, valueAt, type Plane, type Thumbnail } from './plane';
+import { colourAt, isInView, brightnessAt, type Plane, type Thumbnail } from './plane';
 import {
   CLEARANCE,
   FAR,
-  lookOut,
+  pointsBeyond,
   NEARBY,
-  paperAt,
-  stops,
+  paperBrightness,
+  positionsAlong,
   straddle,
   type Straddle,
   type View,
@@ -20,7 +20,7 @@ const STILL_PAPER = 0.85;
 const DEEPEST_SHADE = 0.4;
 const PALEST_PRINT = 0.9;
 
-/** Levels of a side's support. */
+/** Support: the share of a side along which an edge really runs. */
 const UNBROKEN = 0.9;
 const PATCHY = 0.67;
 
@@ -54,30 +54,32 @@ export function sheetGoesOn(side: Side, [before, after]: [Side, Side], view: Vie
 /** The more there is to lose beyond a side, the less it takes. A thin strip may hide print. */
 function signsNeeded(side: Side, view: View): number {
   if (hasPrintBeyond(side, view)) return 1;
-  const room = lookOut(side, (side.from + side.to) / 2, FAR, view.erased).length;
+  const room = pointsBeyond(side, (side.from + side.to) / 2, FAR, view.erased).length;
   if (room > NEARBY - CLEARANCE) return 3;
   return room > 0 && side.support < PATCHY ? 1 : 2;
 }
 
 function hasPrintBeyond(side: Side, { printed, erased }: View): boolean {
   const printShare = (at: number) => {
-    const shadedPaper = DEEPEST_SHADE * paperAt(side, at, erased);
-    return shareOf(lookOut(side, at, FAR, erased), (point) => {
-      const ground = valueAt(erased, point);
-      return ground >= shadedPaper && valueAt(printed, point) < PALEST_PRINT * ground;
+    const shadedPaper = DEEPEST_SHADE * paperBrightness(side, at, erased);
+    return shareOf(pointsBeyond(side, at, FAR, erased), (point) => {
+      const ground = brightnessAt(erased, point);
+      return ground >= shadedPaper && brightnessAt(printed, point) < PALEST_PRINT * ground;
     });
   };
-  return mean(stops(side).map(printShare)) >= FEW_WORDS;
+  return mean(positionsAlong(side).map(printShare)) >= FEW_WORDS;
 }
 
 /** Past an unbroken side, paper that lies further off than a bold rule is thick is another sheet. */
 function hasPaperBeyond(side: Side, erased: Plane): boolean {
   const depth = side.support >= UNBROKEN ? NEARBY : FAR;
   const seesPaper = (at: number) => {
-    const least = STILL_PAPER * paperAt(side, at, erased);
-    return lookOut(side, at, depth, erased).some((point) => valueAt(erased, point) >= least);
+    const least = STILL_PAPER * paperBrightness(side, at, erased);
+    return pointsBeyond(side, at, depth, erased).some(
+      (point) => brightnessAt(erased, point) >= least,
+    );
   };
-  return shareOf(stops(side), seesPaper) >= 2 / 3;
+  return shareOf(positionsAlong(side), seesPaper) >= 2 / 3;
 }
 
 /** A side's line where it runs on past a corner. */
@@ -91,8 +93,8 @@ function overrun(side: Side, positions: number[], view: View): Overrun {
 /** Whether a side's step in brightness is still there past its corner, if only in shadow. */
 function edgeCarriesOn({ side, straddles }: Overrun, erased: Plane): boolean {
   const stepAt = ({ inside, outside }: Straddle) =>
-    valueAt(erased, inside) - valueAt(erased, outside);
-  const usual = median(stops(side).map((at) => stepAt(straddle(side, at))));
+    brightnessAt(erased, inside) - brightnessAt(erased, outside);
+  const usual = median(positionsAlong(side).map((at) => stepAt(straddle(side, at))));
   const isAlike = (step: number) => Math.abs(step) >= FAINT_STEP && step / usual >= DEEPEST_SHADE;
   const alike = straddles.map(stepAt).filter(isAlike);
   return alike.length >= Math.max(straddles.length / 2, SHORTEST_EDGE);
@@ -108,5 +110,5 @@ function isLetterhead(side: Side, overruns: Overrun[], photo: Thumbnail): boolea
   const standsOut = ({ inside, outside }: Straddle) =>
     unlikeBand(inside) < SAME_COLOUR && unlikeBand(outside) >= SAME_COLOUR;
   const isBand = (at: number) => unlikeBand(straddle(side, at).outside) < SAME_COLOUR;
-  return shareOf(straddles, standsOut) >= 4 / 5 && shareOf(stops(side), isBand) >= 1 / 2;
+  return shareOf(straddles, standsOut) >= 4 / 5 && shareOf(positionsAlong(side), isBand) >= 1 / 2;
 }

@@ -15,6 +15,7 @@ export type Track = Line & {
 
 /** How far an edge may stray from its line, in pixels: paper is never quite flat. */
 const STRAY = 2;
+/** In pixels. Two lines are one if they stay together this far each way. */
 const HALF_A_SIDE = 60;
 /** The cosine of the widest angle between an edge and a line that it follows. */
 const ALIGNED = 0.92;

@@ -19,7 +19,7 @@ type Candidate = { angle: number; offset: number; votes: number };
 /** Every edge pixel votes for the lines that it could be part of (a Hough transform). */
 export function voteForLines(edges: Edges): Line[] {
   const winners: Candidate[] = [];
-  for (const candidate of countVotes(edges).sort((a, b) => b.votes - a.votes)) {
+  for (const candidate of findPeaks(countVotes(edges)).sort((a, b) => b.votes - a.votes)) {
     if (!winners.some((winner) => isSameLine(winner, candidate))) winners.push(candidate);
     if (winners.length === LINE_COUNT) break;
   }
@@ -31,7 +31,8 @@ export function voteForLines(edges: Edges): Line[] {
   }));
 }
 
-function countVotes({ width, height, pixels, contrast, facing }: Edges): Candidate[] {
+/** For each angle, the votes for each distance from the centre. Distance 0 is the middle slot. */
+function countVotes({ width, height, pixels, contrast, facing }: Edges): Uint16Array[] {
   const reach = Math.ceil(Math.hypot(width, height) / 2);
   const tallies = Array.from({ length: ANGLES }, () => new Uint16Array(2 * reach + 1));
   for (const pixel of pixels) {
@@ -44,9 +45,14 @@ function countVotes({ width, height, pixels, contrast, facing }: Edges): Candida
       tallies[angle]![Math.round(x * COS[angle]! + y * SIN[angle]!) + reach]! += vote;
     }
   }
+  return tallies;
+}
 
+/** The lines with more votes than those beside them. One that lies between two slots gets both. */
+function findPeaks(tallies: Uint16Array[]): Candidate[] {
   const candidates: Candidate[] = [];
   tallies.forEach((tally, angle) => {
+    const reach = (tally.length - 1) / 2;
     for (let slot = 1; slot < 2 * reach; slot++) {
       const votes = tally[slot]!;
       if (votes >= FEWEST_VOTES && votes > tally[slot - 1]! && votes >= tally[slot + 1]!) {

@@ -3,11 +3,11 @@ import { pointAt } from './line';
 import { mean, median, percentile, range, shareOf } from './numbers';
 import type { Outline, Side } from './outlines';
 import { trueShape } from './perspective';
-import { valueAt, type Plane } from './plane';
-import { CLEARANCE, NEARBY, paperAt, stops, straddle, type View } from './probes';
+import { brightnessAt, type Plane } from './plane';
+import { CLEARANCE, NEARBY, paperBrightness, positionsAlong, straddle, type View } from './probes';
 import { sheetGoesOn } from './sheetGoesOn';
 
-/** Levels of support. */
+/** Support: the share of a side along which an edge really runs. */
 const WEAKEST_SIDE = 0.45;
 const WEAKEST_OUTLINE = 0.66;
 /** As a share of the photo. */
@@ -16,7 +16,8 @@ const SMALLEST_PAGE = 0.1;
 const MOST_SKEW = 0.17;
 /** As a share of the brightness of its surroundings. */
 const DULLEST_PAPER = 0.7;
-const HIGHLIGHTS = 97;
+const HIGHLIGHT_PERCENTILE = 97;
+/** In pixels. A prime, so that the samples do not line up in columns. */
 const SAMPLE_SPACING = 97;
 /** How much brightness jumps from pixel to pixel along rings, as a share of the paper's. */
 const RING_FLICKER = 0.05;
@@ -48,11 +49,14 @@ function isShapedLikePaper({ corners }: Outline, photo: Plane): boolean {
 function isBrightLikePaper({ sides }: Outline, brightest: Plane): boolean {
   const { values } = brightest;
   const samples = range(0, values.length, SAMPLE_SPACING).map((pixel) => values[pixel]!);
-  const least = Math.max(DULLEST_PAPER * median(samples), percentile(samples, HIGHLIGHTS) / 2);
+  const least = Math.max(
+    DULLEST_PAPER * median(samples),
+    percentile(samples, HIGHLIGHT_PERCENTILE) / 2,
+  );
   const margins = sides.flatMap((side) =>
-    stops(side).map((at) => ({
-      paper: paperAt(side, at, brightest),
-      beside: valueAt(brightest, straddle(side, at).outside),
+    positionsAlong(side).map((at) => ({
+      paper: paperBrightness(side, at, brightest),
+      beside: brightnessAt(brightest, straddle(side, at).outside),
     })),
   );
   const dim = shareOf(margins, ({ paper }) => paper < least);
@@ -72,12 +76,12 @@ function endsOnEverySide({ sides }: Outline, view: View): boolean {
 function isSpiralBinding(side: Side, { printed, erased }: View): boolean {
   const length = (side.to - side.from - 2 * CLEARANCE) / BINDING_STRETCHES;
   const flicker = (start: number, offset: number) => {
-    const value = (at: number) => valueAt(printed, pointAt(side.track, at, offset));
+    const value = (at: number) => brightnessAt(printed, pointAt(side.track, at, offset));
     return mean(range(start, start + length - 1).map((at) => Math.abs(value(at + 1) - value(at))));
   };
   return range(0, BINDING_STRETCHES).every((stretch) => {
     const start = side.from + CLEARANCE + stretch * length;
-    const least = RING_FLICKER * paperAt(side, start + length / 2, erased);
+    const least = RING_FLICKER * paperBrightness(side, start + length / 2, erased);
     const flickering = range(-NEARBY, NEARBY).filter((offset) => flicker(start, offset) >= least);
     return flickering.length >= THINNEST_BINDING;
   });

@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { turnCorners, type Corners, type Size } from '../detection/corners';
+import { rotateCorners, type Corners, type Size } from '../detection/corners';
 import { drawClean } from './clean';
 import { resize, scaleSize, sizeOf } from './images';
 import { cutOut, drawStraight } from './straighten';
@@ -30,7 +30,7 @@ export function drawPage(
   { corners, quarterTurns, finish }: PageEdits,
   { longestSide, maxBytes = Infinity }: PageLimits,
 ): RenderedPage {
-  const cutout = cutOut(studio, photo, turnCorners(corners, quarterTurns), longestSide);
+  const cutout = cutOut(studio, photo, rotateCorners(corners, quarterTurns), longestSide);
   const page =
     finish === 'original' ? drawStraight(studio, cutout) : drawClean(studio, cutout, finish);
   return encodeWithin(studio, page, maxBytes);
