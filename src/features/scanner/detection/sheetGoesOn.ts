@@ -19,9 +19,10 @@ import {
 const STILL_PAPER = 0.85;
 const DEEPEST_SHADE = 0.4;
 const PALEST_PRINT = 0.9;
+const DARK_DESK = 0.45;
 
 /** Support: the share of a side along which an edge really runs. */
-const UNBROKEN = 0.9;
+export const UNBROKEN = 0.9;
 const PATCHY = 0.67;
 
 /** The share of an area that a few words cover. */
@@ -42,13 +43,17 @@ export function sheetGoesOn(side: Side, [before, after]: [Side, Side], view: Vie
     overrun(before, range(before.to + CLEARANCE, before.to + reach), view),
     overrun(after, range(after.from - reach + 1, after.from - CLEARANCE + 1), view),
   ];
-  const hasLetterhead = isLetterhead(side, pastCorners(THINNEST_LETTERHEAD), view.colour);
+  if (isLetterhead(side, pastCorners(THINNEST_LETTERHEAD), view.colour)) return true;
+
+  const paperBeyond = hasPaperBeyond(side, view.erased);
+  if (paperBeyond && isDarkBeside([before, after], view.erased)) return true;
+
   const signs = [
-    hasPaperBeyond(side, view.erased),
+    paperBeyond,
     side.support < PATCHY,
     ...pastCorners(FAR).map((past) => edgeCarriesOn(past, view.erased)),
   ];
-  return hasLetterhead || signs.filter(Boolean).length >= signsNeeded(side, view);
+  return signs.filter(Boolean).length >= signsNeeded(side, view);
 }
 
 /** The more there is to lose beyond a side, the less it takes. A thin strip may hide print. */
@@ -80,6 +85,14 @@ function hasPaperBeyond(side: Side, erased: Plane): boolean {
     );
   };
   return shareOf(positionsAlong(side), seesPaper) >= 2 / 3;
+}
+
+/** On a dark desk, whatever is as bright as paper is paper. */
+function isDarkBeside(sides: Side[], erased: Plane): boolean {
+  const deskShare = (side: Side, at: number) =>
+    brightnessAt(erased, straddle(side, at).outside) / paperBrightness(side, at, erased);
+  const shares = sides.flatMap((side) => positionsAlong(side).map((at) => deskShare(side, at)));
+  return median(shares) < DARK_DESK;
 }
 
 /** A side's line where it runs on past a corner. */

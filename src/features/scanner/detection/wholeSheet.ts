@@ -5,13 +5,14 @@ import type { Outline, Side } from './outlines';
 import { trueShape } from './perspective';
 import { brightnessAt, type Plane } from './plane';
 import { CLEARANCE, NEARBY, paperBrightness, positionsAlong, straddle, type View } from './probes';
-import { sheetGoesOn } from './sheetGoesOn';
+import { sheetGoesOn, UNBROKEN } from './sheetGoesOn';
 
 /** Support: the share of a side along which an edge really runs. */
 const WEAKEST_SIDE = 0.45;
 const WEAKEST_OUTLINE = 0.66;
-/** As a share of the photo. */
+/** As shares of the photo. A small outline with gaps in it is often only a block of text. */
 const SMALLEST_PAGE = 0.1;
+const SMALLEST_UNBROKEN_PAGE = 0.05;
 /** About ten degrees off square. */
 const MOST_SKEW = 0.17;
 /** As a share of the brightness of its surroundings. */
@@ -40,9 +41,11 @@ function isWellSupported({ sides }: Outline): boolean {
   return Math.min(...supports) >= WEAKEST_SIDE && mean(supports) >= WEAKEST_OUTLINE;
 }
 
-function isShapedLikePaper({ corners }: Outline, photo: Plane): boolean {
+function isShapedLikePaper({ corners, sides }: Outline, photo: Plane): boolean {
+  const isUnbroken = sides.every((side) => side.support >= UNBROKEN);
+  const smallest = isUnbroken ? SMALLEST_UNBROKEN_PAGE : SMALLEST_PAGE;
   const share = area(corners) / (photo.width * photo.height);
-  return share >= SMALLEST_PAGE && trueShape(corners, photo).skew <= MOST_SKEW;
+  return share >= smallest && trueShape(corners, photo).skew <= MOST_SKEW;
 }
 
 /** Phones and printed pictures are rectangles too, but paper is bright in at least one colour. */

@@ -10,6 +10,7 @@ import { plainPhoto } from './testing/pictures';
 import { drawScene } from './testing/scenes';
 import { makeThumbnail } from './thumbnail';
 
+const PHOTO = { width: 480, height: 640 };
 const UNSURE = { corners: WHOLE_PHOTO, sure: false };
 
 function detectIn(photo) {
@@ -53,6 +54,21 @@ test('a line that slants across a letterhead is not taken for the top of the she
   const { photo, corners } = drawScene(skia, 'with a dark letterhead', 116);
 
   expect(shareCutOff(corners, detectIn(photo).corners)).toBeLessThan(0.03);
+});
+
+test('a heading that curls away above a dark band is not cut off', () => {
+  const heading = { x: 125, y: 120, width: 230, height: 26, colour: '#ddd' };
+  const body = { x: 100, y: 160, width: 280, height: 400, colour: '#ddd' };
+
+  const [topLeft] = detectIn(plainPhoto(PHOTO, '#222', [heading, body])).corners;
+
+  expect(topLeft.y * PHOTO.height).toBeLessThan(heading.y + 5);
+});
+
+test('a sheet photographed from far off is found', () => {
+  const sheet = { x: 180, y: 220, width: 125, height: 175, colour: '#ddd' };
+
+  expect(detectIn(plainPhoto(PHOTO, '#865', [sheet])).sure).toBe(true);
 });
 
 test('the corners of a page that is found run clockwise from its top left', () => {
