@@ -42,7 +42,7 @@ export interface Invitation {
   createdAt: string;
 }
 
-export const departmentNameSchema = lineOfText({
+const departmentNameSchema = lineOfText({
   label: "The department's name",
   min: 3,
   max: MAX_LENGTH.departmentName,

@@ -37,7 +37,7 @@ export function readJoinCode(text: string): string | null {
 
 const NOT_A_JOIN_CODE = `That is not a Pinweek code. A code has ${JOIN_CODE_LENGTH} letters and digits, and never 0, O, 1, I or L.`;
 
-export const joinCodeSchema = z
+const joinCodeSchema = z
   .string(NOT_A_JOIN_CODE)
   .transform(readJoinCode)
   .pipe(z.string(NOT_A_JOIN_CODE));

@@ -1,7 +1,7 @@
 /** The queue that every staff action goes through, online or not. docs/offline.md has its rules. */
 export type { ActionRequest, LocalFile, NoticeContent, PendingAction } from './actions';
 export { fileOf, isWaiting } from './actions';
-export { discardAction, enqueue, retryAction, takeBack } from './commands';
+export { enqueue, retryAction, takeBack } from './commands';
 export { confirmDiscard } from './confirmDiscard';
 export type { ShownNotice } from './overlayNotices';
 export type { Outcome } from './send';
