@@ -31,7 +31,6 @@ export class RecoveryBoundary extends Component<{ children: ReactNode }, State> 
       <Screen>
         <StatusBar style="dark" />
         <ScreenBody>
-          {' '}
           <EmptyState
             icon="error"
             tone="red"
