@@ -4,15 +4,12 @@ import { useDraftStore, type Draft, type Errand } from '../../store/drafts';
 import { currentSession } from '../../store/session';
 import { device } from '../device';
 import type { LocalFile } from '../offline/queue';
+import { createAccountStorage } from '../utils/accountStorage';
 import { throwStorageError } from '../utils/errors';
 import { extensionOf } from '../utils/fileName';
-import { oneAtATime } from '../utils/oneAtATime';
 import { takesPlaceOf } from './draft';
 
 const WORK_FOLDER = 'preparing';
-
-const inTurn = oneAtATime();
-const folderOf = (userId?: string) => `drafts/${userId}`;
 
 export const savedDrafts = () => useDraftStore.getState().drafts;
 
@@ -24,11 +21,12 @@ function neededPaths(): string[] {
   return savedDrafts().flatMap(({ file }) => (file && file !== 'original' ? file.path : []));
 }
 
-/** A file that cannot be removed now goes in the next launch's sweep. */
-async function removeUnneeded(paths: string[]): Promise<void> {
-  const unneeded = paths.filter((path) => !neededPaths().includes(path));
-  await Promise.allSettled(unneeded.map(device().files.remove));
-}
+export const draftStorage = createAccountStorage({
+  store: useDraftStore,
+  folder: 'drafts',
+  neededPaths,
+});
+const { inTurn, newPath, removeUnneeded } = draftStorage;
 
 async function saveDrafts(drafts: Draft[]): Promise<void> {
   const neededBefore = neededPaths();
@@ -54,10 +52,11 @@ export const removeDraft = (noticeId: string) => inTurn(() => saveDrafts(draftsB
 export const setDraftFile = (noticeId: string, file: LocalFile | null) =>
   inTurn(async () => {
     const draft = findDraft(noticeId);
-    if (!draft) return;
+    const userId = currentSession()?.user.id;
+    if (!draft || !userId) return;
     if (!file) return put({ ...draft, file });
 
-    const path = `${folderOf(currentSession()?.user.id)}/${randomUUID()}${extensionOf(file.path)}`;
+    const path = newPath(userId, extensionOf(file.path));
     try {
       await device().files.move(file.path, path).catch(throwStorageError);
       await put({ ...draft, file: { ...file, path } });
@@ -85,16 +84,7 @@ export async function withWorkFolder(work: (folder: string) => Promise<void>): P
   await work(folder).finally(() => files.remove(folder));
 }
 
-export const draftStorage = {
-  open: (userId: string) =>
-    inTurn(async () => {
-      await useDraftStore.open(userId);
-      await removeUnneeded([WORK_FOLDER, ...(await device().files.list(folderOf(userId)))]);
-    }),
-  close: () => inTurn(useDraftStore.close),
-  erase: (userId: string) =>
-    inTurn(async () => {
-      await useDraftStore.erase(userId);
-      await device().files.remove(folderOf(userId));
-    }),
-};
+/** Clears away what was being prepared when the app was last killed. */
+export function removeWorkFolders(): Promise<void> {
+  return device().files.remove(WORK_FOLDER);
+}

@@ -5,18 +5,13 @@ import { closeMenu } from '../../store/menu';
 import { useToldStore } from '../../store/told';
 import { queryClient } from '../api/queryClient';
 import { device } from '../device';
-import { draftStorage } from '../drafts/storage';
+import { draftStorage, removeWorkFolders } from '../drafts/storage';
 import { closeCache } from '../offline/cache';
 import { unsentEngagements } from '../offline/engagement';
 import { queueStorage } from '../offline/queue/storage';
 import { scanStorage } from '../scan/storage';
 import { removePartialDownloads } from '../services/files';
-
-interface AccountStore {
-  open(userId: string): Promise<void>;
-  close(): Promise<void>;
-  erase(userId: string): Promise<void>;
-}
+import type { AccountStore } from '../utils/accountStorage';
 
 /** Saved stores that belong to one account. Sign-out keeps them on disk for its next sign-in. */
 const accountStores: AccountStore[] = [
@@ -29,6 +24,7 @@ const accountStores: AccountStore[] = [
 
 export async function openAccountData(userId: string): Promise<void> {
   await Promise.all(accountStores.map((store) => store.open(userId)));
+  await removeWorkFolders().catch(device().reportError);
   await removePartialDownloads().catch(device().reportError);
 }
 

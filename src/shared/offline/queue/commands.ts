@@ -2,6 +2,7 @@ import { currentSession } from '../../../store/session';
 import { device } from '../../device';
 import { t } from '../../i18n';
 import { ShownError, throwStorageError } from '../../utils/errors';
+import { extensionOf } from '../../utils/fileName';
 import {
   fileOf,
   isWaiting,
@@ -14,8 +15,7 @@ import { findTwin, withAdded, withDiscarded, withRetried } from './editing';
 import {
   findAction,
   inTurn,
-  newOutboxPath,
-  removeUnneeded,
+  queueStorage,
   saveActions,
   savedActions,
   withinLimit,
@@ -31,12 +31,12 @@ async function addWithOwnFile(action: PendingAction, userId: string): Promise<vo
   if (!file) return add(action);
 
   const callersPath = file.path;
-  file.path = newOutboxPath(userId, file);
+  file.path = queueStorage.newPath(userId, extensionOf(callersPath));
   try {
     await device().files.copy(callersPath, file.path).catch(throwStorageError);
     await add(action);
   } finally {
-    await removeUnneeded([file.path]);
+    await queueStorage.removeUnneeded([file.path]);
   }
 }
 
