@@ -24,5 +24,4 @@ export const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.night,
   },
-  noCamera: { padding: 0 },
 });

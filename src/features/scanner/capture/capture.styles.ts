@@ -10,8 +10,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.night,
   },
   hint: { paddingHorizontal: spacing.page, paddingBottom: spacing.gap },
-  obstacle: { flexGrow: 1, justifyContent: 'center', padding: spacing.page },
-  obstacleCard: { padding: 0 },
+  problem: { flexGrow: 1, justifyContent: 'center', padding: spacing.page },
 
   buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   shutter: {

@@ -1,5 +1,6 @@
 export const common = {
   appName: 'Pinweek',
+  allowCamera: 'Allow camera',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',

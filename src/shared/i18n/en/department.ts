@@ -49,12 +49,16 @@ export const department = {
     notOurs: "That QR code isn't from Pinweek",
     checking: 'Checking the code…',
     scanAgain: 'Scan again',
-    cameraRefused: 'Camera access is off',
-    cameraRefusedMessage:
-      'Pinweek needs the camera to scan the QR code. Allow it, or enter the code below.',
-    allowCamera: 'Allow camera',
-    cameraFailed: "The camera didn't start",
-    cameraFailedMessage: 'Another app may be using it. Try again, or enter the code below.',
+    camera: {
+      refused: {
+        title: 'Camera access is off',
+        message: 'Pinweek needs the camera to scan the QR code. Allow it, or enter the code below.',
+      },
+      failed: {
+        title: "The camera didn't start",
+        message: 'Another app may be using it. Try again, or enter the code below.',
+      },
+    },
     code: 'Or enter the code',
     codePlaceholder: 'Code or link',
     paste: 'Paste',

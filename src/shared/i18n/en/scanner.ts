@@ -38,11 +38,14 @@ export const scanner = {
     taken: 'Page {{number}} taken',
     noPhoto: "The camera didn't take that photo. Try again.",
     noPick: "Those photos couldn't be fetched. If they are in the cloud, check your connection.",
-    refused: 'Scanning needs the camera',
-    refusedMessage: 'Allow the camera, or import photos of your pages from the gallery.',
-    allow: 'Allow camera',
-    failed: "The camera didn't start",
-    failedMessage: 'Another app may be using it. Try again, or import photos of your pages.',
+    refused: {
+      title: 'Scanning needs the camera',
+      message: 'Allow the camera, or import photos of your pages from the gallery.',
+    },
+    failed: {
+      title: "The camera didn't start",
+      message: 'Another app may be using it. Try again, or import photos of your pages.',
+    },
   },
   pages: {
     hint: 'Hold and drag to reorder. Tap to adjust.',
