@@ -1,6 +1,7 @@
 import { NOTICE_LIFETIME_DAYS } from '@pinweek/contract';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../shared/components/Text';
+import { countMembers } from '../../shared/hooks/useAudienceLine';
 import { useDepartment } from '../../shared/hooks/useDepartment';
 import { colors, tones } from '../../shared/theme';
 import { formatWeekday } from '../../shared/utils/dates';
@@ -17,8 +18,7 @@ export function AudienceLine({ draft: { mode, spaces, original } }: { draft: Dra
       const names = spaces.map((space) => t(`common.space.${space}`));
       return t('compose.reach.spaces', { spaces: names.join(', ') });
     }
-    const count = spaces.reduce((sum, space) => sum + department.spaces[space].memberCount, 0);
-    return t('compose.reach.students', { count });
+    return t('compose.reach.students', { count: countMembers(department, spaces) });
   }
 
   const expiry =

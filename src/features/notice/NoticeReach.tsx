@@ -2,7 +2,8 @@ import { isStaffMember, type Notice } from '@pinweek/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Figure } from '../../shared/components/notice/Figure';
-import { useAudienceLine } from '../../shared/hooks/useAudienceLine';
+import { describeAudience } from '../../shared/hooks/useAudienceLine';
+import { useDepartment } from '../../shared/hooks/useDepartment';
 import { useSavedNotice } from '../../shared/hooks/useSavedNotices';
 import { useUser } from '../../shared/hooks/useUser';
 import { styles } from './notice.styles';
@@ -10,9 +11,9 @@ import { styles } from './notice.styles';
 /** Views and downloads. Staff also learn how many students could have seen the notice. */
 export function NoticeReach({ notice }: { notice: Notice }) {
   const { t } = useTranslation();
-  const audienceLine = useAudienceLine(notice);
+  const department = useDepartment().data;
   const views = isStaffMember(useUser())
-    ? audienceLine
+    ? describeAudience(notice, department)
     : t('notice.counts.view', { count: notice.viewCount });
 
   return (

@@ -8,6 +8,7 @@ import { useActionProgress, useIsHeld } from '../../shared/hooks/useQueue';
 import { fileOf, type PendingAction } from '../../shared/offline/queue';
 import { colors, type IconName, type Tone } from '../../shared/theme';
 import { formatAge } from '../../shared/utils/dates';
+import { useClockStore } from '../../store/clock';
 import { DiscardOrRetry, QuietDiscard } from './ActionButtons';
 import { NextTry, Note, UploadProgress } from './ActionNotes';
 import { detailOf, titleOf } from './describeAction';
@@ -26,9 +27,10 @@ const ACTION_ICONS: Record<PendingAction['type'], { icon: IconName; tone: Tone }
   toggleComments: { icon: 'commentSwitch', tone: 'violet' },
 };
 
-export const ActionCard = memo(function ActionCard({ id, now }: { id: string; now: number }) {
+export const ActionCard = memo(function ActionCard({ id }: { id: string }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const { now } = useClockStore();
   const progress = useActionProgress(id);
   const isHeld = useIsHeld(progress?.action);
   if (!progress) return null;

@@ -6,7 +6,7 @@ import { useNow } from '../../shared/hooks/useNow';
 import type { LocalFile } from '../../shared/offline/queue';
 import { colors } from '../../shared/theme';
 import { formatDuration } from '../../shared/utils/dates';
-import { formatSize } from '../../shared/utils/fileSize';
+import { formatProgress } from '../../shared/utils/fileSize';
 
 export function Note({ children }: { children: string }) {
   return (
@@ -18,18 +18,17 @@ export function Note({ children }: { children: string }) {
 
 export function NextTry({ at }: { at: string }) {
   const { t } = useTranslation();
-  const now = useNow(1000);
+  const now = useNow();
   const secondsLeft = Math.ceil((Date.parse(at) - now) / 1000);
   return <Note>{t('pendingSync.nextTry', { time: formatDuration(secondsLeft) })}</Note>;
 }
 
 export function UploadProgress({ file, fraction }: { file: LocalFile; fraction: number }) {
   const { t } = useTranslation();
-  const sizes = { done: formatSize(fraction * file.sizeBytes), size: formatSize(file.sizeBytes) };
   return (
     <>
       <ProgressBar fraction={fraction} label={t('pendingSync.status.uploading')} />
-      <Note>{t('pendingSync.uploaded', sizes)}</Note>
+      <Note>{formatProgress(fraction, file.sizeBytes)}</Note>
     </>
   );
 }

@@ -5,7 +5,6 @@ import { EmptyState } from '../../shared/components/EmptyState';
 import { Header } from '../../shared/components/Header';
 import { Screen, usePageStyle } from '../../shared/components/Screen';
 import { SectionLabel } from '../../shared/components/SectionLabel';
-import { useNow } from '../../shared/hooks/useNow';
 import { useActions } from '../../shared/hooks/useQueue';
 import { isWaiting } from '../../shared/offline/queue';
 import { useIsOffline } from '../../store/connection';
@@ -17,7 +16,6 @@ const SENT_LABEL = 'sent-label';
 export function PendingSyncScreen() {
   const { t } = useTranslation();
   const pageStyle = usePageStyle();
-  const now = useNow();
   const isOffline = useIsOffline();
   const actions = useActions();
 
@@ -48,7 +46,7 @@ export function PendingSyncScreen() {
           row === SENT_LABEL ? (
             <SectionLabel>{t('pendingSync.sentToday')}</SectionLabel>
           ) : (
-            <ActionCard id={row} now={now} />
+            <ActionCard id={row} />
           )
         }
         ListHeaderComponent={banner()}

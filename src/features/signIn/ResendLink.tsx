@@ -13,7 +13,7 @@ const WAIT_SECONDS = 30;
 export function ResendLink({ email, onResent }: { email: string; onResent(): void }) {
   const { t } = useTranslation();
   const request = useRequestCode();
-  const now = useNow(1000);
+  const now = useNow();
   const [sentAt, setSentAt] = useState(now);
   const secondsLeft = WAIT_SECONDS - Math.round((now - sentAt) / 1000);
 

@@ -10,11 +10,11 @@ import { Screen, ScreenBody } from '../../shared/components/Screen';
 import { Skeleton } from '../../shared/components/Skeleton';
 import { Text } from '../../shared/components/Text';
 import { TintedIcon } from '../../shared/components/TintedIcon';
-import { useNow } from '../../shared/hooks/useNow';
 import { useSummary } from '../../shared/hooks/useSummary';
 import { useMember } from '../../shared/hooks/useUser';
 import { colors, type IconName, type Tone } from '../../shared/theme';
 import { formatAge } from '../../shared/utils/dates';
+import { useClockStore } from '../../store/clock';
 import { MostViewed } from './MostViewed';
 import { styles } from './summary.styles';
 import { WeeklyChart } from './WeeklyChart';
@@ -39,7 +39,7 @@ export function SummaryScreen() {
 function Figures({ summary }: { summary: Summary }) {
   const { t } = useTranslation();
   const { departmentName } = useMember();
-  const age = formatAge(summary.updatedAt, useNow()).toLowerCase();
+  const age = useClockStore(({ now }) => formatAge(summary.updatedAt, now).toLowerCase());
   const noticeCount = summary.weeklyCounts.reduce((total, count) => total + count, 0);
 
   if (noticeCount === 0) {

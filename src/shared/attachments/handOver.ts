@@ -9,7 +9,7 @@ import { cachedFilePath } from '../offline/cache';
 import { countDownload } from '../offline/engagement';
 import type { ShownNotice } from '../offline/queue';
 import { downloadFile, newScratchPath } from '../services/files';
-import { ShownError } from '../utils/errors';
+import { failWith } from '../utils/errors';
 import { oneAtATime } from '../utils/oneAtATime';
 
 type NoticeFile = Pick<ShownNotice, 'id' | 'attachment' | 'localFilePath'>;
@@ -75,10 +75,6 @@ async function handOver(notice: NoticeFile, give: (file: NamedFile) => Promise<v
   await files.remove(copyPath).catch(reportError);
   endHandOver(attachment.fileKey);
 }
-
-const failWith = (message: string) => (cause: unknown) => {
-  throw new ShownError(message, { cause });
-};
 
 export function shareAttachment(notice: NoticeFile): Promise<void> {
   const { sharing } = device();

@@ -2,6 +2,7 @@
 import type { Comment, CommentPage, SharedComment } from '@pinweek/contract';
 import { infiniteQueryOptions, type InfiniteData } from '@tanstack/react-query';
 import { editQueries } from '../api/editQueries';
+import { byCursor } from '../api/paging';
 import { changeSavedComments } from '../offline/cache';
 import { fetchComments } from '../services/comments';
 import { newestFirst } from '../utils/noticeLists';
@@ -12,8 +13,7 @@ export const commentsQuery = (noticeId: string) =>
   infiniteQueryOptions({
     queryKey: ['comments', noticeId],
     queryFn: ({ pageParam }) => fetchComments(noticeId, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...byCursor,
   });
 
 /** One from the socket keeps the reader's own report. */

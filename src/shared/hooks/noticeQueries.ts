@@ -3,6 +3,7 @@ import type { Notice, NoticePage, RemovalReason, SharedNotice } from '@pinweek/c
 import { infiniteQueryOptions, queryOptions, type InfiniteData } from '@tanstack/react-query';
 import { editQueries } from '../api/editQueries';
 import { isGone, isRefusal } from '../api/errors';
+import { byCursor } from '../api/paging';
 import { queryClient } from '../api/queryClient';
 import { changeSavedNotice, forgetNotice } from '../offline/cache';
 import { fetchNotice, fetchNotices } from '../services/notices';
@@ -19,11 +20,6 @@ type Finding =
   { notice: Notice; goneReason?: never } | { notice?: never; goneReason: RemovalReason };
 
 export const noticeRemoved = createSignal<{ noticeId: string; reason: RemovalReason }>();
-
-export const byCursor = {
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: (page: NoticePage) => page.nextCursor,
-};
 
 export const noticeListQuery = (filter: NoticeFilter) =>
   infiniteQueryOptions({

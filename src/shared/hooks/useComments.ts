@@ -2,6 +2,7 @@ import type { Comment, NewComment } from '@pinweek/contract';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useIsCacheOpen } from '../../store/cacheIndex';
+import { retryPages } from '../api/paging';
 import { readSavedComments, saveComments } from '../offline/cache';
 import { createComment } from '../services/comments';
 import { commentsQuery, putComment, removeComment } from './commentQueries';
@@ -44,7 +45,7 @@ export function useComments(noticeId: string) {
     isFetching: server.isFetching,
     error: server.isFetching ? null : server.error,
     loadEarlier: () => server.fetchNextPage(),
-    retry: () => (server.isFetchNextPageError ? server.fetchNextPage() : server.refetch()),
+    retry: () => retryPages(server),
   };
 }
 

@@ -5,6 +5,7 @@ import {
   useMutation,
   type InfiniteData,
 } from '@tanstack/react-query';
+import { byCursor, retryPages } from '../api/paging';
 import { queryClient } from '../api/queryClient';
 import { refreshQueries } from '../api/refreshQueries';
 import { fetchMembers, moveMember, removeMember } from '../services/members';
@@ -21,8 +22,7 @@ export function useMemberList(group: MemberGroup, search: string) {
   const query = useInfiniteQuery({
     queryKey: [MEMBERS, group, search],
     queryFn: ({ pageParam }) => fetchMembers(departmentId, { group, q: search, cursor: pageParam }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...byCursor,
     select: ({ pages }) => pages.flatMap((page) => page.members),
     placeholderData: keepPreviousData,
     staleTime: 0,
@@ -36,7 +36,7 @@ export function useMemberList(group: MemberGroup, search: string) {
     loadMore() {
       if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
     },
-    retry: () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
+    retry: () => retryPages(query),
     refresh: () => query.refetch(),
   };
 }

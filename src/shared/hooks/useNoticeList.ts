@@ -7,6 +7,7 @@ import {
 import { useMemo } from 'react';
 import { readClock } from '../../store/clock';
 import { useIsOffline } from '../../store/connection';
+import { retryPages } from '../api/paging';
 import { queryClient } from '../api/queryClient';
 import { isListedIn, newestFirst, type NoticeFilter } from '../utils/noticeLists';
 import { noticeListQuery, NOTICES, noticesIn } from './noticeQueries';
@@ -61,7 +62,7 @@ function useNoticeList(filter: NoticeFilter, { asksServer }: { asksServer: boole
     isLoading: source.isPending || source.isPlaceholderData || source.isFetchingNextPage,
     error: source.isFetching ? null : source.error,
     loadMore: () => loadNextPage(source),
-    retry: () => (server.isFetchNextPageError ? server.fetchNextPage() : server.refetch()),
+    retry: () => retryPages(server),
     refresh,
   };
 }

@@ -1,14 +1,16 @@
 import { useEffect, useState } from 'react';
 import { useOnForeground } from './useOnForeground';
 
-/** The phone's clock, read again at an interval, so that ages and countdowns keep moving. */
-export function useNow(everyMs = 30_000): number {
+const TICK_MS = 1_000;
+
+/** The time, to the second, for a countdown. Ages follow the slower `useClockStore`. */
+export function useNow(): number {
   const [now, setNow] = useState(Date.now);
 
   useEffect(() => {
-    const tick = setInterval(() => setNow(Date.now()), everyMs);
+    const tick = setInterval(() => setNow(Date.now()), TICK_MS);
     return () => clearInterval(tick);
-  }, [everyMs]);
+  }, []);
   useOnForeground(() => setNow(Date.now()));
 
   return now;

@@ -1,10 +1,10 @@
 /** Reads of the phone's cache. They stay fresh until the cache says that it changed. */
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsCacheOpen } from '../../store/cacheIndex';
+import { byCursor } from '../api/paging';
 import { queryClient } from '../api/queryClient';
 import { readSavedNotice, readSavedNotices } from '../offline/cache';
 import type { NoticeFilter } from '../utils/noticeLists';
-import { byCursor } from './noticeQueries';
 
 const SAVED = 'savedNotices';
 

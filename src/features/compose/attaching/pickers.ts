@@ -3,14 +3,11 @@ import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { t } from '../../../shared/i18n';
-import { ShownError } from '../../../shared/utils/errors';
+import { failWith } from '../../../shared/utils/errors';
 import type { PickedFile } from '../../../store/drafts';
 import { mayUse } from './access';
 
 export type Picker = () => Promise<PickedFile | null>;
-
-const failWith = (reason: 'noCamera' | 'noPick') => (cause: unknown) =>
-  Promise.reject(new ShownError(t(`compose.attachment.${reason}`), { cause }));
 
 /** The camera's own names are random ids, so the file gets a made-up one. */
 function shotIn({ assets }: ImagePicker.ImagePickerResult): PickedFile | null {
@@ -19,7 +16,10 @@ function shotIn({ assets }: ImagePicker.ImagePickerResult): PickedFile | null {
 }
 
 const openCamera = (mediaTypes: ImagePicker.MediaType) =>
-  ImagePicker.launchCameraAsync({ mediaTypes }).then(shotIn, failWith('noCamera'));
+  ImagePicker.launchCameraAsync({ mediaTypes }).then(
+    shotIn,
+    failWith(t('compose.attachment.noCamera')),
+  );
 
 export const takePhoto: Picker = async () =>
   (await mayUse('camera')) ? openCamera('images') : null;
@@ -36,7 +36,7 @@ export const pickFromGallery: Picker = async () => {
   const { assets } = await ImagePicker.launchImageLibraryAsync({
     mediaTypes: ['images', 'videos'],
     shouldDownloadFromNetwork: true,
-  }).catch(failWith('noPick'));
+  }).catch(failWith(t('compose.attachment.noPick')));
   const asset = assets?.[0];
   return asset ? { uri: asset.uri, name: asset.fileName ?? null } : null;
 };
@@ -45,7 +45,7 @@ export const pickFromGallery: Picker = async () => {
 export const pickDocument: Picker = async () => {
   const copyToCacheDirectory = Platform.OS !== 'android';
   const { assets } = await getDocumentAsync({ copyToCacheDirectory, base64: false }).catch(
-    failWith('noPick'),
+    failWith(t('compose.attachment.noPick')),
   );
   const asset = assets?.[0];
   return asset ? { uri: asset.uri, name: asset.name } : null;

@@ -1,7 +1,7 @@
 import { fileRefusals, MAX_ATTACHMENT_BYTES } from '@pinweek/contract';
 import { device } from '../../../shared/device';
 import { t } from '../../../shared/i18n';
-import { ShownError, throwStorageError } from '../../../shared/utils/errors';
+import { failWith, ShownError, throwStorageError } from '../../../shared/utils/errors';
 import type { PickedFile } from '../../../store/drafts';
 import { inspect, type InspectedFile } from './inspect';
 
@@ -10,8 +10,7 @@ const VIDEO_NAME = /\.(mp4|m4v|mov|webm)$/i;
 /** Refuses a file that is over every limit without first filling the phone with a copy of it. */
 export async function copyIn({ uri, name, isFromCamera }: PickedFile, path: string): Promise<void> {
   const { files } = device();
-  const unreadable = (cause: unknown) =>
-    Promise.reject(new ShownError(t('compose.attachment.unreadable'), { cause }));
+  const unreadable = failWith(t('compose.attachment.unreadable'));
 
   const sizeBytes = await files.sizeOfUri(uri).catch(unreadable);
   if (!isFromCamera && (sizeBytes ?? 0) > MAX_ATTACHMENT_BYTES.video) {

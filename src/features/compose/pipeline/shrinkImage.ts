@@ -1,7 +1,7 @@
 import { SaveFormat } from 'expo-image-manipulator';
 import { device } from '../../../shared/device';
 import { t } from '../../../shared/i18n';
-import { ShownError } from '../../../shared/utils/errors';
+import { failWith } from '../../../shared/utils/errors';
 import { redrawImage } from '../../../shared/utils/redrawImage';
 import { takeResult } from './copyIn';
 import { fitsLimit, type InspectedFile } from './inspect';
@@ -19,14 +19,11 @@ const TRANSPARENT_FORMATS: Record<string, SaveFormat> = {
   webp: SaveFormat.WEBP,
 };
 
-function explainBadImage(cause: unknown): never {
-  throw new ShownError(t('compose.attachment.badImage'), { cause });
-}
-
 /** Small images go through it too, since that is what takes out where they were taken. */
 export async function shrinkImage(image: InspectedFile, folder: string): Promise<InspectedFile> {
   const uri = device().files.uriOf(image.path);
   const format = TRANSPARENT_FORMATS[image.extension] ?? SaveFormat.JPEG;
+  const explainBadImage = failWith(t('compose.attachment.badImage'));
 
   async function shrinkTo(maxPixels: number) {
     const saveAs = { format, compress: QUALITY };

@@ -1,13 +1,12 @@
 import type { SpaceCode } from '@pinweek/contract';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../shared/components/Button';
 import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { Card } from '../../../shared/components/Card';
 import { ErrorState } from '../../../shared/components/ErrorState';
+import { FullScreenHeader } from '../../../shared/components/FullScreenHeader';
 import { Gradient } from '../../../shared/components/Gradient';
-import { TitleBar } from '../../../shared/components/Header';
 import { ScreenBody } from '../../../shared/components/Screen';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
@@ -29,17 +28,14 @@ const MARGIN_SHARE = 4 / 25;
 /** One space's code, as large as the screen allows, to hold up or put on a projector. */
 export function QrCodeScreen({ route }: ScreenProps<'QrCode'>) {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
   const { space } = route.params;
   const { data: codes, error, isPending, refetch } = useJoinCodes();
   const spaceCode = codes?.find((candidate) => candidate.space === space);
   useStayAwake();
 
   return (
-    <Gradient style={[styles.screen, { paddingTop: top }]}>
-      <View style={styles.titleBar}>
-        <TitleBar title={t(`common.spaceInFull.${space}`)} exit="close" />
-      </View>
+    <Gradient style={styles.screen}>
+      <FullScreenHeader title={t(`common.spaceInFull.${space}`)} exit="close" />
       <ScreenBody>
         <View style={styles.middle}>
           {isPending && <Skeleton cards={1} />}

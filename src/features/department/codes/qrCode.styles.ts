@@ -3,7 +3,6 @@ import { colors, radius, shadows, spacing } from '../../../shared/theme';
 
 export const styles = StyleSheet.create({
   screen: { flex: 1 },
-  titleBar: { paddingHorizontal: spacing.page, paddingTop: spacing.small },
   middle: { flexGrow: 1, justifyContent: 'center', gap: spacing.page },
   card: {
     alignItems: 'center',

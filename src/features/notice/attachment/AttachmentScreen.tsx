@@ -2,10 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shareAttachment } from '../../../shared/attachments/handOver';
 import { FileProblem } from '../../../shared/components/attachment/FileProblem';
-import { TitleBar } from '../../../shared/components/Header';
+import { FullScreenHeader } from '../../../shared/components/FullScreenHeader';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ScreenBody } from '../../../shared/components/Screen';
 import { device } from '../../../shared/device';
@@ -20,7 +19,6 @@ import { ZoomableImage } from './ZoomableImage';
 /** An open notice's PDF or image, full screen. It closes when the notice or the file goes. */
 export function AttachmentScreen({ route, navigation }: ScreenProps<'Attachment'>) {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { notice, goneReason } = useNotice(route.params.noticeId);
   const canShow = hasFile(notice) && ['pdf', 'image'].includes(notice.attachment.kind);
@@ -31,23 +29,21 @@ export function AttachmentScreen({ route, navigation }: ScreenProps<'Attachment'
   }, [isGone, isFocused, navigation]);
 
   return (
-    <View style={[styles.screen, { paddingTop: top }]}>
-      <View style={styles.titleBar}>
-        <TitleBar
-          title={notice?.attachment?.name ?? t('notice.title')}
-          exit="close"
-          action={
-            canShow && (
-              <IconButton
-                icon="share"
-                label={t('attachment.share')}
-                variant="glass"
-                onPress={() => shareAttachment(notice)}
-              />
-            )
-          }
-        />
-      </View>
+    <View style={styles.screen}>
+      <FullScreenHeader
+        title={notice?.attachment?.name ?? t('notice.title')}
+        exit="close"
+        action={
+          canShow && (
+            <IconButton
+              icon="share"
+              label={t('attachment.share')}
+              variant="glass"
+              onPress={() => shareAttachment(notice)}
+            />
+          )
+        }
+      />
       {canShow && <WholeFile key={notice.attachment.fileKey} notice={notice} />}
     </View>
   );

@@ -10,7 +10,6 @@ export const styles = StyleSheet.create({
   progress: { width: '50%' },
 
   screen: { flex: 1, backgroundColor: colors.night },
-  titleBar: { paddingHorizontal: spacing.page, paddingVertical: spacing.small },
   fill: { flex: 1 },
   stage: { flex: 1, overflow: 'hidden' },
   pageNumber: {

@@ -6,7 +6,7 @@ import {
 } from 'expo-image-picker';
 import { device } from '../../../shared/device';
 import { t } from '../../../shared/i18n';
-import { ShownError } from '../../../shared/utils/errors';
+import { failWith } from '../../../shared/utils/errors';
 import { scanPages } from '../../../store/scan';
 import { tellPageLimit } from '../questions';
 import { addPhoto } from '../scan/pages';
@@ -27,10 +27,6 @@ async function addWhatFits(photos: ImagePickerAsset[], retakeId?: string): Promi
   if (count > 0) void tellPageLimit(t('scanner.limit.leftOut', { count }));
 }
 
-function throwPickError(cause: unknown): never {
-  throw new ShownError(t('scanner.capture.noPick'), { cause });
-}
-
 /** Resolves to false when the gallery is closed with nothing picked. */
 export async function importPhotos(retakeId?: string): Promise<boolean> {
   const room = roomLeft(retakeId);
@@ -40,7 +36,7 @@ export async function importPhotos(retakeId?: string): Promise<boolean> {
     selectionLimit: room,
     orderedSelection: true,
     shouldDownloadFromNetwork: true,
-  }).catch(throwPickError);
+  }).catch(failWith(t('scanner.capture.noPick')));
   if (!assets) return false;
 
   await addWhatFits(assets, retakeId);

@@ -32,7 +32,6 @@ export const pendingSync = {
     dropped: 'Dropped',
   },
   held: 'Waits until its notice is posted',
-  uploaded: '{{done}} of {{size}}',
   nextTry: 'Next try in {{time}}',
   buttonFor: '{{button}}: {{action}}',
 } as const;
