@@ -52,7 +52,7 @@ function StaffButtons() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useWaitingCount();
-  const label = t('board.pendingSync');
+  const label = t('pendingSync.title');
 
   return (
     <>
@@ -66,7 +66,7 @@ function StaffButtons() {
       </IconButton>
       <IconButton
         icon="qrCode"
-        label={t('board.qrCodes')}
+        label={t('department.codes.title')}
         variant="glass"
         onPress={() => navigation.navigate('QrCodes')}
       />

@@ -13,7 +13,7 @@ export function NewNoticeButton({ onPress }: { onPress(): void }) {
   useToastsAbove(TALLEST_TAB_BAR + spacing.page + sizes.fab);
 
   return (
-    <Touchable aria-label={t('board.newNotice')} onPress={onPress} style={styles.buttonPlace}>
+    <Touchable aria-label={t('compose.heading.new')} onPress={onPress} style={styles.buttonPlace}>
       <Gradient style={styles.button}>
         <Icon name="add" size={28} color={colors.white} />
       </Gradient>

@@ -35,5 +35,5 @@ export function NoticeReach({ notice }: { notice: Notice }) {
 function SavedMark({ noticeId }: { noticeId: string }) {
   const { t } = useTranslation();
   const saved = useSavedNotice(noticeId, true);
-  return saved.data ? <Figure icon="synced" text={t('notice.availableOffline')} /> : null;
+  return saved.data ? <Figure icon="synced" text={t('attachment.whereabouts.ready')} /> : null;
 }

@@ -63,7 +63,7 @@ export function AccountSection() {
         <LinkRow
           icon="department"
           tone="red"
-          label={t('settings.deleteDepartment')}
+          label={t('department.delete.title')}
           onPress={() => navigate('DeleteDepartment')}
         />
       )}

@@ -17,14 +17,14 @@ export function DepartmentSection() {
           <LinkRow
             icon="members"
             tone="blue"
-            label={t('settings.department.members')}
+            label={t('department.members.title')}
             hint={t('settings.department.membersHint')}
             onPress={() => navigate('Members')}
           />
           <LinkRow
             icon="staff"
             tone="green"
-            label={t('settings.department.staff')}
+            label={t('common.staff')}
             hint={t(
               user.isOwner
                 ? 'settings.department.ownersStaffHint'
@@ -35,7 +35,7 @@ export function DepartmentSection() {
           <LinkRow
             icon="qrCode"
             tone="violet"
-            label={t('settings.department.codes')}
+            label={t('department.codes.title')}
             hint={t('settings.department.codesHint')}
             onPress={() => navigate('QrCodes')}
           />

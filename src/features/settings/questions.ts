@@ -3,10 +3,12 @@ import type { DepartmentUser } from '../../shared/hooks/useUser';
 import { t } from '../../shared/i18n';
 import { choose, confirm } from '../../store/dialog';
 
-function withWaitingActions(message: string, step: 'leave' | 'signOut', count: number): string {
-  if (count === 0) return message;
-  const warning = t(`settings.${step}.waiting`, { count });
-  return `${warning}\n\n${message}`;
+function withWarning(
+  message: string,
+  warning: 'queue.willBeLost' | 'settings.signOut.waiting',
+  count: number,
+): string {
+  return count > 0 ? `${t(warning, { count })}\n\n${message}` : message;
 }
 
 export function confirmLeave(user: DepartmentUser, waitingCount: number) {
@@ -15,7 +17,7 @@ export function confirmLeave(user: DepartmentUser, waitingCount: number) {
     icon: 'leave',
     tone: 'red',
     title: t('settings.leave.title', { department: user.departmentName }),
-    message: withWaitingActions(message, 'leave', waitingCount),
+    message: withWarning(message, 'queue.willBeLost', waitingCount),
     action: t('settings.leave.action'),
   });
 }
@@ -25,7 +27,7 @@ export function confirmSignOut(waitingCount: number) {
     icon: 'signOut',
     tone: waitingCount > 0 ? 'amber' : 'grey',
     title: t('settings.signOut.title'),
-    message: withWaitingActions(t('settings.signOut.message'), 'signOut', waitingCount),
+    message: withWarning(t('settings.signOut.message'), 'settings.signOut.waiting', waitingCount),
     action: t('settings.signOut.label'),
   });
 }
@@ -50,7 +52,7 @@ export function chooseOwnersWayOut({ departmentName }: DepartmentUser) {
     },
     [
       { answer: 'transfer', label: t('settings.owner.transfer'), variant: 'primary' },
-      { answer: 'delete', label: t('settings.deleteDepartment'), variant: 'outline' },
+      { answer: 'delete', label: t('department.delete.title'), variant: 'outline' },
       { answer: 'stay', label: t('common.cancel'), variant: 'quiet' },
     ],
   );

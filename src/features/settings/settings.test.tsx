@@ -115,7 +115,7 @@ test('leaving warns that waiting actions will be discarded', async () => {
 
   await tap('Leave department');
 
-  await see(/1 action is still waiting to send, and will be discarded/);
+  await see(/1 action hasn't been sent yet, and will be lost/);
 });
 
 test('signing out warns that actions are waiting', async () => {

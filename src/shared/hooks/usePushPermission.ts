@@ -47,7 +47,7 @@ async function offerNotifications(department: string): Promise<void> {
     },
     [
       { answer: true, label: t('push.prompt.allow'), variant: 'primary' },
-      { answer: false, label: t('push.prompt.later'), variant: 'quiet' },
+      { answer: false, label: t('common.notNow'), variant: 'quiet' },
     ],
   );
   await savePushRecord({ hasAskedPermission: true });

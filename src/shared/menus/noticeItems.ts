@@ -95,7 +95,7 @@ export function noticeItems(user: Actor, notice: ShownNotice, screen: MenuScreen
     download: {
       icon: 'download',
       tone: 'grey',
-      label: t('menu.notice.download'),
+      label: t('attachment.download'),
       onPress: () => downloadAttachment(notice),
     },
     delete: {

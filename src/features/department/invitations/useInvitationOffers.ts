@@ -18,7 +18,7 @@ function askAbout({ departmentName, ownerName }: Invitation) {
     [
       { answer: 'accept', label: t('department.invitation.accept'), variant: 'primary' },
       { answer: 'decline', label: t('department.invitation.decline'), variant: 'outline' },
-      { answer: null, label: t('department.invitation.later'), variant: 'quiet' },
+      { answer: null, label: t('common.notNow'), variant: 'quiet' },
     ],
   );
 }

@@ -72,7 +72,7 @@ export async function agreesToLeave(
 
   const paragraphs = [outcome, t('department.join.leave.message', names)];
   const count = useQueueStore.getState().actions.filter(isWaiting).length;
-  if (count > 0) paragraphs.push(t('department.join.leave.waiting', { count }));
+  if (count > 0) paragraphs.push(t('queue.willBeLost', { count }));
 
   return confirm({
     icon: 'leave',

@@ -1,8 +1,5 @@
 export const board = {
   greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
-  pendingSync: 'Pending sync',
-  qrCodes: 'QR codes',
-  newNotice: 'New notice',
   offline: "You're offline. Opened notices still work.",
   empty: {
     title: 'No notices in the last 7 days',

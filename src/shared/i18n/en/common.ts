@@ -11,6 +11,7 @@ export const common = {
   done: 'Done',
   edit: 'Edit',
   loading: 'Loading',
+  notNow: 'Not now',
   ok: 'OK',
   openSettings: 'Open Settings',
   retry: 'Retry',

@@ -74,8 +74,6 @@ export const department = {
     leave: {
       action: 'Leave and join',
       message: "You'll leave {{current}}, and its notices will go from this phone.",
-      waiting_one: "{{count}} action hasn't been sent yet, and will be lost.",
-      waiting_other: "{{count}} actions haven't been sent yet, and will be lost.",
     },
     move: {
       title: 'Move to {{space}}?',
@@ -105,7 +103,6 @@ export const department = {
     accept: 'Join',
     decline: 'Decline',
     declined: 'Invitation declined',
-    later: 'Not now',
     kept: 'The invitation waits under Join in Settings',
   },
   invite: {

@@ -14,7 +14,6 @@ export const menu = {
     turnedOn: 'Comments turned on',
     shareText: 'Share text',
     shareAttachment: 'Share attachment',
-    download: 'Download',
     deleteTitle: 'Delete this notice?',
     deleteMessage: "“{{title}}” and its comments will be gone for everybody. This can't be undone.",
     deleted: 'Notice deleted',

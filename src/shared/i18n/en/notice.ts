@@ -23,7 +23,6 @@ export const notice = {
   seenBy_other: 'Seen by {{count}} students',
   seenByOf_one: 'Seen by {{seen}} of {{count}} student',
   seenByOf_other: 'Seen by {{seen}} of {{count}} students',
-  availableOffline: 'Available offline',
   unsent: {
     queued: 'Queued',
     uploading: 'Uploading · {{percent}}%',

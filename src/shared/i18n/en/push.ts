@@ -5,6 +5,5 @@ export const push = {
     message:
       'Notices last 7 days. Pinweek can tell you when {{department}} posts one, and sends nothing else.',
     allow: 'Turn on notifications',
-    later: 'Not now',
   },
 } as const;

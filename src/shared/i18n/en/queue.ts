@@ -5,6 +5,8 @@ export const queue = {
   noAnswer: 'The server did not answer',
   gaveUp: "Something couldn't be sent. It is kept in Pending sync.",
   full: 'Too much is waiting to send. Reconnect, or discard something in Pending sync.',
+  willBeLost_one: "{{count}} action hasn't been sent yet, and will be lost.",
+  willBeLost_other: "{{count}} actions haven't been sent yet, and will be lost.",
   leftBehind_one: '{{count}} unsent action for your former department was discarded.',
   leftBehind_other: '{{count}} unsent actions for your former department were discarded.',
   discard: {

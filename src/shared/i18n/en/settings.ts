@@ -31,12 +31,9 @@ export const settings = {
       "You'll need a connection to open them again. Drafts, waiting actions and files that you downloaded stay.",
   },
   department: {
-    members: 'Members',
     membersHint: 'Contact, move or remove students',
-    staff: 'Staff',
     staffHint: 'Your colleagues',
     ownersStaffHint: 'Invite colleagues, transfer ownership',
-    codes: 'QR codes',
     codesHint: 'Share, print or regenerate',
     join: 'Join with a code',
     joinHint: 'Move to another space or department',
@@ -47,8 +44,6 @@ export const settings = {
     student: "Its notices go from this phone. You'll need a code to come back.",
     staff:
       "Its notices go from this phone, and yours stay on its board. You'll need an invitation to come back.",
-    waiting_one: '{{count}} action is still waiting to send, and will be discarded.',
-    waiting_other: '{{count}} actions are still waiting to send, and will be discarded.',
     action: 'Leave',
   },
   signOut: {
@@ -59,7 +54,6 @@ export const settings = {
     waiting_other:
       '{{count}} actions have not been sent. They will wait until you sign in here again.',
   },
-  deleteDepartment: 'Delete department',
   deleteAccount: {
     label: 'Delete account',
     title: 'Delete your account?',
