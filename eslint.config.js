@@ -51,6 +51,10 @@ const missingFromHermes = [
   ),
 ].map((api) => ({ ...api, message: "The phone's JavaScript engine lacks this." }));
 
+const noAlert = { name: 'react-native', importNames: ['Alert'], message: 'Use the dialog store.' };
+const noAxios = { name: 'axios', message: 'Call a service, which uses shared/api/http.' };
+const noReactQuery = { name: '@tanstack/react-query', message: 'Put the query in a hook.' };
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'dev/.data', 'dev/preview/public']),
   expo,
@@ -83,10 +87,13 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-properties': ['error', ...missingFromHermes],
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'crypto', 'Buffer'],
-      'no-restricted-imports': [
-        'error',
-        { name: 'react-native', importNames: ['Alert'], message: 'Use the dialog store.' },
-      ],
+      'no-restricted-imports': ['error', noAlert, noAxios],
     },
   },
+  {
+    files: ['src/**/*.tsx'],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', noAlert, noAxios, noReactQuery] },
+  },
+  { files: ['src/shared/api/http.ts'], rules: { 'no-restricted-imports': ['error', noAlert] } },
 ]);

@@ -1,6 +1,5 @@
 import { joinRequestSchema, readJoinCode } from '@pinweek/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +21,7 @@ import { ReceivedInvitations } from '../invitations/ReceivedInvitations';
 import { CodeScanner } from './CodeScanner';
 import { styles } from './join.styles';
 import { useHasJoinLink } from './joinLinks';
-import { explainingFailure, useJoinWithCode } from './useJoinWithCode';
+import { explainingFailure, useJoinWithCode, useJoinWithTypedCode } from './useJoinWithCode';
 
 export function JoinScreen({ navigation }: ScreenProps<'Join'>) {
   const { t } = useTranslation();
@@ -30,7 +29,7 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>) {
   const [code, setCode] = useState('');
   const form = useFormCheck(joinRequestSchema, { code });
   const joinWithCode = useJoinWithCode();
-  const typedJoin = useMutation({ mutationFn: joinWithCode });
+  const typedJoin = useJoinWithTypedCode();
 
   // Somebody who came by a link is not asked for a camera that they don't need.
   const hasLink = useHasJoinLink();

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { isTemporary } from '../../../shared/api/errors';
 import { useJoinDepartment, usePreviewJoin } from '../../../shared/hooks/useJoining';
 import { isInDepartment, useUser } from '../../../shared/hooks/useUser';
@@ -17,6 +18,11 @@ export function useJoinWithCode() {
     if (!(await agreesToJoin(user, place))) return;
     await join.mutateAsync({ code, leaveCurrent: isInDepartment(user) });
   };
+}
+
+/** For the form, which shows the try's progress and its error. */
+export function useJoinWithTypedCode() {
+  return useMutation({ mutationFn: useJoinWithCode() });
 }
 
 /** For a try that has no form to show its error. Offers Retry when that could help. */

@@ -1,4 +1,3 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -7,21 +6,8 @@ import { Text } from '../../../shared/components/Text';
 import { colors } from '../../../shared/theme';
 import type { Picture } from '../../../store/scan';
 import type { PageEdits } from '../imaging/drawPage';
-import { jpegUri } from '../scan/jpegUri';
-import { renderPhoto } from '../scan/processing';
 import { styles } from './adjust.styles';
-
-const SCREEN_LIMITS = { longestSide: 1000 };
-
-function useEditedUri(photo: Picture, edits: PageEdits) {
-  return useQuery({
-    queryKey: ['editedPage', photo, edits],
-    queryFn: () => renderPhoto(photo, edits, SCREEN_LIMITS).then(({ jpeg }) => jpegUri(jpeg)),
-    placeholderData: keepPreviousData,
-    staleTime: 'static',
-    gcTime: 0,
-  });
-}
+import { useEditedUri } from './useEditedUri';
 
 /** The page as it will be in the PDF. The last picture stays until the next is drawn. */
 export function EditedPage({ photo, edits }: { photo: Picture; edits: PageEdits }) {
