@@ -1,4 +1,4 @@
-/** What the preview keeps in localStorage. The acceptance tests fill these in before it starts. */
+/** What the preview keeps in localStorage. The end-to-end tests fill these in before it starts. */
 export const TOKEN_KEY = 'preview/token';
 export const API_URL_KEY = 'preview/apiUrl';
 export const PRINTER_URL_KEY = 'preview/printerUrl';
