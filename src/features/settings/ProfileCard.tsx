@@ -7,6 +7,7 @@ import { Card } from '../../shared/components/Card';
 import { IconButton } from '../../shared/components/IconButton';
 import { Pill } from '../../shared/components/Pill';
 import { Text } from '../../shared/components/Text';
+import { useIsTextLarge } from '../../shared/hooks/useIsTextLarge';
 import { useUser } from '../../shared/hooks/useUser';
 import { colors, radius, spaceTones, spacing } from '../../shared/theme';
 
@@ -14,12 +15,13 @@ export function ProfileCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
+  const isTextLarge = useIsTextLarge();
   const name = user.displayName ?? user.email;
   const identifiers = [user.email, user.memberNumber].filter(Boolean).join(' · ');
 
   return (
     <Card style={styles.card}>
-      <Avatar name={name} size={60} />
+      {!isTextLarge && <Avatar name={name} size={60} />}
       <View style={styles.words}>
         <Text variant="heading">{name}</Text>
         <Text variant="detail" color={colors.muted}>

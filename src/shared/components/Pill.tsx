@@ -18,7 +18,7 @@ export function Pill({ label, tone = 'grey', icon }: Props) {
   return (
     <View style={[styles.pill, { backgroundColor: tint }]}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant="pill" color={color} numberOfLines={1} style={styles.label}>
+      <Text variant="pill" color={color} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     gap: spacing.tight,
     paddingHorizontal: 10,
     paddingVertical: spacing.tight,
-    borderRadius: radius.round,
+    borderRadius: radius.dialog,
   },
   label: { flexShrink: 1 },
 });

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { colors, sizes, spacing, type IconName, type Tone } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TintedIcon } from './TintedIcon';
 import { Touchable } from './Touchable';
-
-/** Beyond this text size, a long word needs the icon's room. */
-const LARGEST_SCALE_WITH_ICON = 1.5;
 
 interface RowContent {
   icon: IconName;
@@ -19,11 +17,11 @@ interface RowContent {
 
 /** A tinted icon, a label with its hint, and whatever ends the row. */
 export function Row({ icon, tone, label, hint, children }: RowContent & { children?: ReactNode }) {
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={styles.row}>
-      {fontScale <= LARGEST_SCALE_WITH_ICON && <TintedIcon icon={icon} tone={tone} />}
+      {!isTextLarge && <TintedIcon icon={icon} tone={tone} />}
       <View style={styles.words}>
         <Text variant="bodyStrong" color={tone === 'red' ? colors.danger : colors.text}>
           {label}

@@ -6,17 +6,19 @@ import { Card, cardStyle } from '../../../shared/components/Card';
 import { Pill } from '../../../shared/components/Pill';
 import { Text } from '../../../shared/components/Text';
 import { MENU_BUTTON_ROOM, WithMenu } from '../../../shared/components/WithMenu';
+import { useIsTextLarge } from '../../../shared/hooks/useIsTextLarge';
 import { useUser } from '../../../shared/hooks/useUser';
 import { colors, spacing } from '../../../shared/theme';
 
 export function MemberCard({ member, onMenu }: { member: Member; onMenu(member: Member): void }) {
   const { t } = useTranslation();
   const isSelf = useUser().id === member.id;
+  const isTextLarge = useIsTextLarge();
   const numbers = [member.memberNumber, member.phone].filter(Boolean).join(' · ');
 
   const content = (
     <>
-      <Avatar name={member.displayName} size={40} />
+      {!isTextLarge && <Avatar name={member.displayName} size={40} />}
       <View style={styles.words}>
         <View style={styles.nameLine}>
           <Text variant="bodyStrong" style={styles.name}>

@@ -2,7 +2,8 @@ import { isStaffMember } from '@pinweek/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { useUser } from '../../hooks/useUser';
 import type { ShownNotice } from '../../offline/queue';
 import { colors } from '../../theme';
@@ -16,9 +17,6 @@ import { Highlighted } from './Highlighted';
 import { styles } from './noticeCard.styles';
 import { Age, TimeLeftPill } from './NoticeTimes';
 import { UnsentStatus } from './UnsentStatus';
-
-/** Beyond this text size, the age would leave little of the author's name. */
-const LARGEST_SCALE_ON_ONE_LINE = 1.3;
 
 interface Props {
   notice: ShownNotice;
@@ -69,7 +67,7 @@ export const NoticeCard = memo(function NoticeCard({ notice, query, onMenu }: Pr
 });
 
 function AuthorAndAge({ notice }: { notice: ShownNotice }) {
-  const isOneLine = useWindowDimensions().fontScale <= LARGEST_SCALE_ON_ONE_LINE;
+  const isOneLine = !useIsTextLarge();
 
   return (
     <View style={[styles.authorAndAge, isOneLine && styles.oneLine]}>
