@@ -17,6 +17,7 @@ import {
   postAs,
   staffComposing,
   see,
+  studentOf,
   tap,
   tapSpace,
   type,
@@ -71,6 +72,17 @@ describe('posting', () => {
     tapSpace('PG');
 
     await see('Reaches 2 students · expires in 7 days');
+  });
+
+  test('the footer counts a student who has only just joined', async () => {
+    const staff = await staffComposing();
+    await see('No students here yet · expires in 7 days');
+    await tap('Close');
+    await studentOf(staff, 'ug');
+
+    await tap('New notice');
+
+    await see('Reaches 1 student · expires in 7 days');
   });
 
   test('each field says what is wrong with it', async () => {

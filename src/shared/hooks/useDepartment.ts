@@ -1,3 +1,4 @@
+import { isStaffMember } from '@pinweek/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { fetchDepartment } from '../services/departments';
@@ -12,10 +13,13 @@ const DEPARTMENT = 'department';
 
 /** The user's own department, with each space's size and comment switch. */
 export function useDepartment() {
-  const { departmentId } = useMember();
+  const member = useMember();
+  const { departmentId } = member;
   return useQuery({
     queryKey: [DEPARTMENT, departmentId],
     queryFn: () => fetchDepartment(departmentId),
+    // No event tells of a student joining, so staff read the sizes again on each screen that shows them.
+    refetchOnMount: isStaffMember(member) ? 'always' : true,
     initialData: () => rememberedDepartment(departmentId),
     initialDataUpdatedAt: 0,
   });

@@ -1,4 +1,5 @@
 import type { SpaceCode } from '@pinweek/contract';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../../../shared/components/Banner';
 import { RowsCard } from '../../../shared/components/Card';
@@ -21,6 +22,12 @@ export function QrCodesScreen({ navigation }: ScreenProps<'QrCodes'>) {
   const { t } = useTranslation();
   const { departmentName } = useMember();
   const { data: codes, error, isPending, refetch } = useJoinCodes();
+
+  // A class may have joined while a code was shown full screen.
+  useEffect(
+    () => navigation.addListener('focus', () => void refetch({ cancelRefetch: false })),
+    [navigation, refetch],
+  );
 
   function choosePoster(choices: SpaceCode[]) {
     openMenu({
