@@ -3,6 +3,7 @@ import {
   goOffline,
   goOnline,
   openAppAs,
+  restartApp,
   see,
   seeNo,
   studentOf,
@@ -149,4 +150,15 @@ test('a flood of comments costs a few fetches, and its last one shows', async ()
 
   await see('The last word');
   expect(get.mock.calls.filter(([url]) => url === '/moderation').length).toBeLessThan(10);
+});
+
+test('the comment switches are there after a start with no connection', async () => {
+  await openModeration();
+  await screen.findByRole('switch', { name: /Alumni/ });
+  await goOffline();
+  await restartApp();
+
+  await tap(/Moderation/, 'tab');
+
+  expect(await screen.findByRole('switch', { name: /Alumni/ })).toBeChecked();
 });
