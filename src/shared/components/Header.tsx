@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { colors, radius, sizes, spacing } from '../theme';
 import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
@@ -22,6 +23,7 @@ interface TitleBarProps {
 export function TitleBar({ title, exit, onExit, action }: TitleBarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={styles.bar}>
@@ -35,13 +37,13 @@ export function TitleBar({ title, exit, onExit, action }: TitleBarProps) {
           />
         )}
       </View>
-      <View style={styles.pill}>
+      <View style={[styles.title, !isTextLarge && styles.pill]}>
         <Text
           role="heading"
           variant="bodyStrong"
           color={colors.white}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={1.3}
         >
           {title}
         </Text>
@@ -80,8 +82,8 @@ const styles = StyleSheet.create({
     gap: spacing.small,
   },
   side: { minWidth: sizes.touch, minHeight: sizes.touch },
+  title: { flexShrink: 1 },
   pill: {
-    flexShrink: 1,
     paddingHorizontal: spacing.page,
     paddingVertical: 7,
     borderRadius: radius.round,
