@@ -24,7 +24,8 @@ export function useScrollToCard(
   }
 
   function onCardLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (cardKey === shownKey.current) return;
+    const isCovered = layout.width === 0;
+    if (isCovered || cardKey === shownKey.current) return;
     shownKey.current = cardKey;
     if (fields.some((field) => field.current?.isFocused())) return;
 
