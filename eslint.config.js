@@ -51,6 +51,11 @@ const missingFromHermes = [
   ),
 ].map((api) => ({ ...api, message: "The phone's JavaScript engine lacks this." }));
 
+const NOT_A_TEXT = ':matches(JSXElement[openingElement.name.name!="Text"], JSXFragment)';
+const noBareText = {
+  selector: `${NOT_A_TEXT} > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.value=" "])`,
+  message: 'A phone cannot draw text outside a <Text>.',
+};
 const noAlert = { name: 'react-native', importNames: ['Alert'], message: 'Use the dialog store.' };
 const noAxios = { name: 'axios', message: 'Call a service, which uses shared/api/http.' };
 const noReactQuery = { name: '@tanstack/react-query', message: 'Put the query in a hook.' };
@@ -87,6 +92,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-properties': ['error', ...missingFromHermes],
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'crypto', 'Buffer'],
+      'no-restricted-syntax': ['error', noBareText],
       'no-restricted-imports': ['error', noAlert, noAxios],
     },
   },
