@@ -6,7 +6,7 @@ import { Pill } from '../Pill';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
 
-const LOOKS: Record<Phase, { icon: IconName; tone: Tone }> = {
+export const PHASE_LOOKS: Record<Phase, { icon: IconName; tone: Tone }> = {
   queued: { icon: 'clock', tone: 'grey' },
   uploading: { icon: 'syncing', tone: 'blue' },
   sending: { icon: 'syncing', tone: 'blue' },
@@ -27,7 +27,7 @@ export function UnsentStatus({ noticeId }: { noticeId: string }) {
   return (
     <View style={styles.status}>
       {phase === 'uploading' && <ProgressBar fraction={fraction} label={label} />}
-      <Pill label={label} {...LOOKS[phase]} />
+      <Pill label={label} {...PHASE_LOOKS[phase]} />
       {phase === 'failed' && (
         <Text variant="detail" color={colors.danger}>
           {action.lastError}
