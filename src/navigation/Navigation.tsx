@@ -1,12 +1,12 @@
 import { isStaffMember } from '@pinweek/contract';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
-import { isInDepartment, UserContext } from '../shared/hooks/useUser';
+import { isInDepartment, UserContext } from '../shared/hooks/account/useUser';
 import { MenuWatch } from '../shared/menus/MenuWatch';
 import { colors } from '../shared/theme';
 import { useSessionStore, type Session } from '../store/session';
+import { AppEffects, MemberEffects, SignedInEffects, StaffEffects } from './effects';
 import { Screens } from './Screens';
-import { AppServices, MemberServices, SignedInServices, StaffServices } from './services';
 
 const theme = {
   ...DefaultTheme,
@@ -21,7 +21,7 @@ export function Navigation() {
 
   return (
     <UserContext value={user}>
-      <AppServices />
+      <AppEffects />
       <MembershipNavigation key={membership} session={session} />
     </UserContext>
   );
@@ -35,10 +35,10 @@ function MembershipNavigation({ session }: { session: Session | null }) {
       <Screens user={session?.user} />
       {canNavigate && session && (
         <>
-          <SignedInServices token={session.token} />
-          {isInDepartment(session.user) && <MemberServices />}
+          <SignedInEffects token={session.token} />
+          {isInDepartment(session.user) && <MemberEffects />}
           <MenuWatch />
-          {isStaffMember(session.user) && <StaffServices />}
+          {isStaffMember(session.user) && <StaffEffects />}
         </>
       )}
     </NavigationContainer>

@@ -17,7 +17,7 @@ import { ProfileScreen } from '../features/settings/ProfileScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SignInScreen } from '../features/signIn/SignInScreen';
 import { WelcomeScreen } from '../features/signIn/WelcomeScreen';
-import { hasProfile, isInDepartment } from '../shared/hooks/useUser';
+import { hasProfile, isInDepartment } from '../shared/hooks/account/useUser';
 import type { StackRoutes } from '../shared/routes';
 import { Tabs } from './Tabs';
 

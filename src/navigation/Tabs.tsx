@@ -5,8 +5,8 @@ import { ModerationScreen } from '../features/moderation/ModerationScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SummaryScreen } from '../features/summary/SummaryScreen';
-import { useModeration } from '../shared/hooks/useModeration';
-import { useMember } from '../shared/hooks/useUser';
+import { useMember } from '../shared/hooks/account/useUser';
+import { useModeration } from '../shared/hooks/comments/useModeration';
 import type { TabRoutes } from '../shared/routes';
 import { TabBar } from './TabBar';
 

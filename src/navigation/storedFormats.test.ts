@@ -14,7 +14,7 @@ import { savedActions } from '../shared/offline/queue/storage';
 import { noticesInTray } from '../shared/push/tray';
 import { restoreSession } from '../shared/session';
 import { scanPages } from '../store/scan';
-import { useToldStore } from '../store/told';
+import { useSeenNewsStore } from '../store/seenNews';
 
 const ROOT = join(__dirname, '../..');
 const NOTICE_ID = '6f1d2c3a-0000-4000-8000-000000000003';
@@ -127,9 +127,9 @@ test('the record of pushes opens', async () => {
 });
 
 test('the record of news already told opens', async () => {
-  await phoneHas('told');
+  await phoneHas('seenNews');
 
   await restoreSession();
 
-  expect(useToldStore.getState().changeAt).toBe('2027-01-04T09:00:00.000Z');
+  expect(useSeenNewsStore.getState().changeAt).toBe('2027-01-04T09:00:00.000Z');
 });

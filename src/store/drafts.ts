@@ -1,5 +1,4 @@
 import type { NoticeText } from '@pinweek/contract';
-import { create } from 'zustand';
 import type { LocalFile, ShownNotice } from '../shared/offline/queue';
 import { createSavedStore } from './savedStore';
 
@@ -41,14 +40,3 @@ export const useDraftStore = createSavedStore<Drafts>({
   version: 1,
   empty: { drafts: [], errand: null },
 });
-
-/** A file on its way into a draft. */
-export interface Job {
-  name: string;
-  step: 'preparing' | 'compressing' | 'downloading';
-  fraction: number;
-  cancel(): void;
-}
-
-/** By the draft's notice id. */
-export const useJobStore = create<Record<string, Job | undefined>>(() => ({}));

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Gradient } from '../../shared/components/Gradient';
 import { Icon } from '../../shared/components/Icon';
 import { Touchable } from '../../shared/components/Touchable';
-import { useToastsAbove } from '../../shared/hooks/useToastsAbove';
+import { useToastsAbove } from '../../shared/hooks/ui/useToastsAbove';
 import { colors, sizes, spacing } from '../../shared/theme';
 import { styles } from './board.styles';
 

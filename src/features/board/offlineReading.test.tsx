@@ -19,7 +19,7 @@ import {
   readNotice,
 } from '../../../dev/testing/reading';
 import { device } from '../../shared/device';
-import { signOut } from '../../shared/hooks/useAccount';
+import { signOut } from '../../shared/hooks/account/useAccount';
 import { readSavedNotice } from '../../shared/offline/cache';
 import { countDownload } from '../../shared/offline/engagement';
 

@@ -1,9 +1,9 @@
 import { NOTICE_LIFETIME_DAYS } from '@pinweek/contract';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../shared/components/Text';
-import { countMembers } from '../../shared/hooks/useAudienceLine';
-import { useDepartment } from '../../shared/hooks/useDepartment';
+import { useDepartment } from '../../shared/hooks/department/useDepartment';
 import { colors, tones } from '../../shared/theme';
+import { countMembers } from '../../shared/utils/audience';
 import { formatWeekday } from '../../shared/utils/dates';
 import type { Draft } from '../../store/drafts';
 

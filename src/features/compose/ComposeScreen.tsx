@@ -10,7 +10,7 @@ import { Header } from '../../shared/components/Header';
 import { Screen } from '../../shared/components/Screen';
 import { TextField } from '../../shared/components/TextField';
 import { textOf } from '../../shared/drafts';
-import { useFormCheck } from '../../shared/hooks/useFormCheck';
+import { useFormCheck } from '../../shared/hooks/ui/useFormCheck';
 import type { ScreenProps, StackRoutes } from '../../shared/routes';
 import { AttachmentSection, cardKeyOf } from './attaching/AttachmentSection';
 import { lacksOwnCopy } from './attaching/copyOriginal';

@@ -3,7 +3,7 @@ import { hasExpired } from '@pinweek/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { isUnfinished, removeDraft, savedDrafts, setErrand } from '../../shared/drafts';
-import { useMember } from '../../shared/hooks/useUser';
+import { useMember } from '../../shared/hooks/account/useUser';
 import type { StackRoutes } from '../../shared/routes';
 import { useDraftStore, type Draft } from '../../store/drafts';
 import { showErrorToast } from '../../store/toast';

@@ -1,7 +1,8 @@
 import type { NoticeText } from '@pinweek/contract';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useActionProgress, useIsUnderWay } from '../../shared/hooks/useQueue';
+import { useActionProgress, useIsUnderWay } from '../../shared/hooks/queue/useQueue';
+import { useSingleTap } from '../../shared/hooks/ui/useSingleTap';
 import { t } from '../../shared/i18n';
 import { fileOf, type LocalFile, type PendingAction } from '../../shared/offline/queue';
 import { messageOf } from '../../shared/utils/errors';
@@ -10,7 +11,6 @@ import { isOffline } from '../../store/connection';
 import type { Draft } from '../../store/drafts';
 import { showErrorToast, showToast } from '../../store/toast';
 import { cancelUpload, postDraft } from './postDraft';
-import { useSingleTap } from './useSingleTap';
 
 export interface Upload {
   file: LocalFile;

@@ -8,8 +8,8 @@ import { Row } from '../../shared/components/Row';
 import { Screen } from '../../shared/components/Screen';
 import { SubmitButton } from '../../shared/components/SubmitButton';
 import { TextField } from '../../shared/components/TextField';
-import { useDeleteDepartment } from '../../shared/hooks/useOwnership';
-import { useMember } from '../../shared/hooks/useUser';
+import { useMember } from '../../shared/hooks/account/useUser';
+import { useDeleteDepartment } from '../../shared/hooks/department/useOwnership';
 import { Intro } from './Intro';
 
 export function DeleteDepartmentScreen() {

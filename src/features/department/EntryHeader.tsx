@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Header } from '../../shared/components/Header';
 import { IconButton } from '../../shared/components/IconButton';
-import { isInDepartment, useUser } from '../../shared/hooks/useUser';
+import { isInDepartment, useUser } from '../../shared/hooks/account/useUser';
 
 /** Heads the ways into a department. A user without one has no tabs, so it leads them to Settings. */
 export function EntryHeader({ title }: { title: string }) {

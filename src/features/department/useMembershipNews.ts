@@ -1,11 +1,11 @@
 import type { MembershipChange, Space } from '@pinweek/contract';
 import { useEffect, useEffectEvent } from 'react';
-import { useUser } from '../../shared/hooks/useUser';
+import { useUser } from '../../shared/hooks/account/useUser';
 import { t } from '../../shared/i18n';
 import type { IconName, Tone } from '../../shared/theme';
 import { inform } from '../../store/dialog';
+import { useSeenNewsStore } from '../../store/seenNews';
 import { showErrorToast } from '../../store/toast';
-import { useToldStore } from '../../store/told';
 
 const looks: Record<MembershipChange['reason'], { icon: IconName; tone: Tone }> = {
   moved: { icon: 'move', tone: 'blue' },
@@ -24,7 +24,7 @@ function explain({ reason, departmentName, at }: MembershipChange, space: Space 
     title: t(`department.news.${reason}.title`, names),
     message: t(`department.news.${reason}.message`, names),
   });
-  useToldStore.save(() => ({ changeAt: at })).catch(showErrorToast);
+  useSeenNewsStore.save(() => ({ changeAt: at })).catch(showErrorToast);
 }
 
 /** Explains, once, what somebody else did to the user's membership, even while the app was closed. */
@@ -32,7 +32,7 @@ export function useMembershipNews(): void {
   const { membershipChange: change, space } = useUser();
 
   const explainIfNew = useEffectEvent(() => {
-    if (change && change.at !== useToldStore.getState().changeAt) explain(change, space);
+    if (change && change.at !== useSeenNewsStore.getState().changeAt) explain(change, space);
   });
   useEffect(() => explainIfNew(), [change?.at]);
 }

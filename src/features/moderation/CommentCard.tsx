@@ -9,7 +9,7 @@ import { CommentByline } from '../../shared/components/CommentByline';
 import { Pill } from '../../shared/components/Pill';
 import { Text } from '../../shared/components/Text';
 import { WithMenu } from '../../shared/components/WithMenu';
-import { useUser } from '../../shared/hooks/useUser';
+import { useUser } from '../../shared/hooks/account/useUser';
 import { openCommentMenu } from '../../shared/menus/commentMenu';
 import { colors } from '../../shared/theme';
 import { Decisions } from './Decisions';

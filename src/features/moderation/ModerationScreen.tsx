@@ -5,7 +5,7 @@ import { Header } from '../../shared/components/Header';
 import { TapShield } from '../../shared/components/overlays/TapShield';
 import { PagedList } from '../../shared/components/PagedList';
 import { Screen } from '../../shared/components/Screen';
-import { useModeration } from '../../shared/hooks/useModeration';
+import { useModeration } from '../../shared/hooks/comments/useModeration';
 import { useIsOffline } from '../../store/connection';
 import { CommentCard } from './CommentCard';
 import { LatestHeading, ReportedHeading } from './Headings';

@@ -2,10 +2,10 @@ import { isStaffMember, type Notice } from '@pinweek/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Figure } from '../../shared/components/notice/Figure';
-import { describeAudience } from '../../shared/hooks/useAudienceLine';
-import { useDepartment } from '../../shared/hooks/useDepartment';
-import { useSavedNotice } from '../../shared/hooks/useSavedNotices';
-import { useUser } from '../../shared/hooks/useUser';
+import { useUser } from '../../shared/hooks/account/useUser';
+import { useDepartment } from '../../shared/hooks/department/useDepartment';
+import { useSavedNotice } from '../../shared/hooks/notices/useSavedNotices';
+import { describeAudience } from '../../shared/utils/audience';
 import { styles } from './notice.styles';
 
 /** Views and downloads. Staff also learn how many students could have seen the notice. */

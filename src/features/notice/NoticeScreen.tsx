@@ -4,18 +4,18 @@ import { Header } from '../../shared/components/Header';
 import { IconButton } from '../../shared/components/IconButton';
 import { Screen, ScreenBody } from '../../shared/components/Screen';
 import { Skeleton } from '../../shared/components/Skeleton';
-import { useNotice } from '../../shared/hooks/useNotice';
+import { useNotice } from '../../shared/hooks/notices/useNotice';
 import { useNoticeMenu } from '../../shared/menus/useNoticeMenu';
 import type { ScreenProps } from '../../shared/routes';
 import { GoneNotice } from './GoneNotice';
 import { NoticeContent } from './NoticeContent';
-import { useOpening } from './useOpening';
+import { useSaveAndCountView } from './useSaveAndCountView';
 
 export function NoticeScreen({ route, navigation }: ScreenProps<'Notice'>) {
   const { t } = useTranslation();
   const { notice, published, ...absence } = useNotice(route.params.noticeId);
   const openMenu = useNoticeMenu(navigation.goBack);
-  useOpening(published);
+  useSaveAndCountView(published);
 
   return (
     <Screen>

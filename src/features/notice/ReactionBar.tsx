@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../shared/components/Text';
 import { Touchable } from '../../shared/components/Touchable';
-import { useReactions } from '../../shared/hooks/useReactions';
+import { useReactions } from '../../shared/hooks/notices/useReactions';
 import { colors, radius, sizes, spacing, tones } from '../../shared/theme';
 
 const NARROWEST_BUTTON = 64;

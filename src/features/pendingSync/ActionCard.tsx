@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../shared/components/Card';
 import { Text } from '../../shared/components/Text';
 import { TintedIcon } from '../../shared/components/TintedIcon';
-import { useActionProgress, useIsHeld } from '../../shared/hooks/useQueue';
+import { useActionProgress, useIsHeld } from '../../shared/hooks/queue/useQueue';
 import { fileOf, type PendingAction } from '../../shared/offline/queue';
 import { colors, type IconName, type Tone } from '../../shared/theme';
 import { formatAge } from '../../shared/utils/dates';

@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { ProgressBar } from '../../shared/components/ProgressBar';
 import { Text } from '../../shared/components/Text';
-import { useNow } from '../../shared/hooks/useNow';
+import { useNow } from '../../shared/hooks/ui/useNow';
 import type { LocalFile } from '../../shared/offline/queue';
 import { colors } from '../../shared/theme';
 import { formatDuration } from '../../shared/utils/dates';

@@ -5,7 +5,7 @@ import { EmptyState } from '../../shared/components/EmptyState';
 import { Header } from '../../shared/components/Header';
 import { Screen, usePageStyle } from '../../shared/components/Screen';
 import { SectionLabel } from '../../shared/components/SectionLabel';
-import { useActions } from '../../shared/hooks/useQueue';
+import { useActions } from '../../shared/hooks/queue/useQueue';
 import { isWaiting } from '../../shared/offline/queue';
 import { useIsOffline } from '../../store/connection';
 import { ActionCard } from './ActionCard';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PHASE_LOOKS } from '../../shared/components/notice/UnsentStatus';
 import { Pill } from '../../shared/components/Pill';
-import type { Phase } from '../../shared/hooks/useQueue';
+import type { Phase } from '../../shared/hooks/queue/useQueue';
 
 type Status = Phase | 'dropped';
 

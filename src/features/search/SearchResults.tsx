@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { NoticeList } from '../../shared/components/notice/NoticeList';
-import { useSearch } from '../../shared/hooks/useNoticeList';
+import { useSearch } from '../../shared/hooks/notices/useNoticeList';
 import { useIsOffline } from '../../store/connection';
 import { SearchMessage } from './SearchMessage';
 import { SearchSource } from './SearchSource';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../shared/components/Header';
 import { Screen, ScreenBody } from '../../shared/components/Screen';
 import { SearchField } from '../../shared/components/SearchField';
-import { useDebounced } from '../../shared/hooks/useDebounced';
+import { useDebounced } from '../../shared/hooks/ui/useDebounced';
 import { SearchMessage } from './SearchMessage';
 import { SearchResults } from './SearchResults';
 import { SearchSource } from './SearchSource';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LinkRow } from '../../shared/components/Row';
-import { signOut, useDeleteAccount } from '../../shared/hooks/useAccount';
-import { useLeaveDepartment } from '../../shared/hooks/useJoining';
-import { useWaitingCount } from '../../shared/hooks/useQueue';
-import { isInDepartment, useUser, type DepartmentUser } from '../../shared/hooks/useUser';
+import { signOut, useDeleteAccount } from '../../shared/hooks/account/useAccount';
+import { isInDepartment, useUser, type DepartmentUser } from '../../shared/hooks/account/useUser';
+import { useLeaveDepartment } from '../../shared/hooks/department/useJoining';
+import { useWaitingCount } from '../../shared/hooks/queue/useQueue';
 import { showErrorToast } from '../../store/toast';
 import {
   chooseOwnersWayOut,

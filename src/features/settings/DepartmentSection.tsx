@@ -2,7 +2,7 @@ import { isStaffMember } from '@pinweek/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { LinkRow } from '../../shared/components/Row';
-import { useMember } from '../../shared/hooks/useUser';
+import { useMember } from '../../shared/hooks/account/useUser';
 import { Section } from './Section';
 
 export function DepartmentSection() {

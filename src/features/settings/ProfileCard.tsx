@@ -7,8 +7,8 @@ import { Card } from '../../shared/components/Card';
 import { IconButton } from '../../shared/components/IconButton';
 import { Pill } from '../../shared/components/Pill';
 import { Text } from '../../shared/components/Text';
-import { useIsTextLarge } from '../../shared/hooks/useIsTextLarge';
-import { useUser } from '../../shared/hooks/useUser';
+import { useUser } from '../../shared/hooks/account/useUser';
+import { useIsTextLarge } from '../../shared/hooks/ui/useIsTextLarge';
 import { colors, radius, spaceTones, spacing } from '../../shared/theme';
 
 export function ProfileCard() {

@@ -3,14 +3,14 @@ import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native
 import { version } from '../../../package.json';
 import { Screen, usePageStyle } from '../../shared/components/Screen';
 import { Text } from '../../shared/components/Text';
-import { isInDepartment, useUser } from '../../shared/hooks/useUser';
+import { isInDepartment, useUser } from '../../shared/hooks/account/useUser';
 import { colors } from '../../shared/theme';
 import { AccountSection } from './AccountSection';
 import { DepartmentSection } from './DepartmentSection';
 import { PreferencesSection } from './PreferencesSection';
 import { ProfileCard } from './ProfileCard';
-import { SettingsHeader } from './SettingsHeader';
 import { styles } from './settings.styles';
+import { SettingsHeader } from './SettingsHeader';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

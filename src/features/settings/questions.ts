@@ -1,5 +1,5 @@
 /** What Settings says before each step that takes something away. */
-import type { DepartmentUser } from '../../shared/hooks/useUser';
+import type { DepartmentUser } from '../../shared/hooks/account/useUser';
 import { t } from '../../shared/i18n';
 import { choose, confirm } from '../../store/dialog';
 

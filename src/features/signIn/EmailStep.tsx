@@ -2,8 +2,8 @@ import { codeRequestSchema } from '@pinweek/contract';
 import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../../shared/components/SubmitButton';
 import { TextField } from '../../shared/components/TextField';
-import { useRequestCode } from '../../shared/hooks/useAccount';
-import { useFormCheck } from '../../shared/hooks/useFormCheck';
+import { useRequestCode } from '../../shared/hooks/account/useAccount';
+import { useFormCheck } from '../../shared/hooks/ui/useFormCheck';
 import { BrandPage } from './BrandPage';
 
 interface Props {

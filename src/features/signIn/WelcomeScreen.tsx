@@ -5,8 +5,8 @@ import { ErrorText } from '../../shared/components/ErrorText';
 import { SubmitButton } from '../../shared/components/SubmitButton';
 import { TextField } from '../../shared/components/TextField';
 import { TextLink } from '../../shared/components/TextLink';
-import { signOut, useUpdateProfile } from '../../shared/hooks/useAccount';
-import { useFormCheck } from '../../shared/hooks/useFormCheck';
+import { signOut, useUpdateProfile } from '../../shared/hooks/account/useAccount';
+import { useFormCheck } from '../../shared/hooks/ui/useFormCheck';
 import { BrandPage } from './BrandPage';
 import { RoleOption } from './RoleOption';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useToastsAbove } from '../hooks/useToastsAbove';
+import { useToastsAbove } from '../hooks/ui/useToastsAbove';
 import { bottomBar, spacing } from '../theme';
 
 /** The white bar at the foot of a screen. It rides on top of the keyboard. */

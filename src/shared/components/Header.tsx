@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsTextLarge } from '../hooks/useIsTextLarge';
+import { useIsTextLarge } from '../hooks/ui/useIsTextLarge';
 import { colors, radius, sizes, spacing } from '../theme';
 import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
@@ -19,7 +19,7 @@ interface TitleBarProps {
   action?: ReactNode;
 }
 
-/** The title pill between two round buttons. On its own, it heads a dark screen. */
+/** The title pill between two round buttons. */
 export function TitleBar({ title, exit, onExit, action }: TitleBarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
-import { useIsTextLarge } from '../hooks/useIsTextLarge';
+import { useIsTextLarge } from '../hooks/ui/useIsTextLarge';
 import { colors, sizes, spacing, type IconName, type Tone } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';

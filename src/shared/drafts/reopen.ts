@@ -1,4 +1,5 @@
-import { useJobStore, type Draft } from '../../store/drafts';
+import { useJobStore } from '../../store/attachingJobs';
+import { type Draft } from '../../store/drafts';
 import { findAction } from '../offline/queue';
 import type { StackRoutes } from '../routes';
 import { holdsWork, newDraft, takesPlaceOf } from './draft';

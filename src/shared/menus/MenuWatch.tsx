@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { closeMenu, useMenuStore, type MenuTarget } from '../../store/menu';
 import { showToast } from '../../store/toast';
-import { useNotice } from '../hooks/useNotice';
-import { useOnActionSettled } from '../hooks/useQueue';
-import { useServerEvent } from '../hooks/useServerEvent';
+import { useServerEvent } from '../hooks/connection/useServerEvent';
+import { useNotice } from '../hooks/notices/useNotice';
+import { useOnActionSettled } from '../hooks/queue/useQueue';
 import { t } from '../i18n';
 
 function closeBecause(reason: string): void {

@@ -4,7 +4,7 @@ import { isOffline } from '../../store/connection';
 import { confirm } from '../../store/dialog';
 import { showErrorToast, showToast } from '../../store/toast';
 import { isGone } from '../api/errors';
-import { putComment, removeComment } from '../hooks/commentQueries';
+import { putComment, removeComment } from '../hooks/comments/commentQueries';
 import { t } from '../i18n';
 import { enqueue } from '../offline/queue';
 import { deleteComment, reportComment } from '../services/comments';

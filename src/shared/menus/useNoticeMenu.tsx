@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { openMenu } from '../../store/menu';
 import { MenuHead } from '../components/overlays/MenuHead';
-import { describeAudience } from '../hooks/useAudienceLine';
-import { useDepartment } from '../hooks/useDepartment';
-import { useUser } from '../hooks/useUser';
+import { useUser } from '../hooks/account/useUser';
+import { useDepartment } from '../hooks/department/useDepartment';
 import { t } from '../i18n';
 import type { ShownNotice } from '../offline/queue';
+import { describeAudience } from '../utils/audience';
 import { formatAge } from '../utils/dates';
 import { noticeItems } from './noticeItems';
 

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { dismissDialogs } from '../../store/dialog';
 import { cancelHandOvers } from '../../store/handOvers';
 import { closeMenu } from '../../store/menu';
-import { useToldStore } from '../../store/told';
+import { useSeenNewsStore } from '../../store/seenNews';
 import { queryClient } from '../api/queryClient';
 import { device } from '../device';
 import { draftStorage, removeWorkFolders } from '../drafts/storage';
@@ -15,7 +15,7 @@ import type { AccountStore } from '../utils/accountStorage';
 
 /** Saved stores that belong to one account. Sign-out keeps them on disk for its next sign-in. */
 const accountStores: AccountStore[] = [
-  useToldStore,
+  useSeenNewsStore,
   queueStorage,
   draftStorage,
   scanStorage,

@@ -8,7 +8,7 @@ import { isOffline } from '../../store/connection';
 import { currentSession } from '../../store/session';
 import { queryClient } from '../api/queryClient';
 import { device } from '../device';
-import { signOut } from '../hooks/useAccount';
+import { signOut } from '../hooks/account/useAccount';
 import { cachedFilePath, openCache, saveNotice } from '../offline/cache';
 import { holdCalls } from '../offline/queue/testing/network';
 import { updateMe } from '../services/account';

@@ -6,7 +6,7 @@ import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { TextLink } from '../../../shared/components/TextLink';
 import { saveDraft, setDraftFile } from '../../../shared/drafts';
-import { useCachedFile } from '../../../shared/hooks/useCachedFile';
+import { useCachedFile } from '../../../shared/hooks/notices/useCachedFile';
 import { formatDuration } from '../../../shared/utils/dates';
 import { formatSize } from '../../../shared/utils/fileSize';
 import { confirm } from '../../../store/dialog';

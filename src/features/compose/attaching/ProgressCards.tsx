@@ -5,7 +5,7 @@ import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Text } from '../../../shared/components/Text';
 import { colors } from '../../../shared/theme';
 import { formatProgress } from '../../../shared/utils/fileSize';
-import type { Job } from '../../../store/drafts';
+import type { Job } from '../../../store/attachingJobs';
 import type { Upload } from '../usePosting';
 import { FileRow, type FileLabel } from './FileRow';
 

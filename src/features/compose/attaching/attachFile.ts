@@ -7,7 +7,7 @@ import { runJob } from './jobs';
 /** Puts a copy of a file through the pipeline into a saved draft. Resolves to whether it got there. */
 export function attachFile(noticeId: string, picked: PickedFile): Promise<boolean> {
   const name = picked.name ?? t('compose.attachment.label');
-  return runJob(noticeId, name, (workshop) => prepareFile(picked, workshop));
+  return runJob(noticeId, name, (context) => prepareFile(picked, context));
 }
 
 /** Also deletes the copy that the picker or camera made. */

@@ -4,9 +4,10 @@ import { t } from '../../../shared/i18n';
 import type { LocalFile } from '../../../shared/offline/queue';
 import { messageOf } from '../../../shared/utils/errors';
 import { inform } from '../../../store/dialog';
-import { useDraftStore, useJobStore, type Job } from '../../../store/drafts';
+import { useJobStore, type Job } from '../../../store/attachingJobs';
+import { useDraftStore } from '../../../store/drafts';
 
-export interface Workshop {
+export interface JobContext {
   /** Where to leave the file, and anything made on the way. */
   folder: string;
   signal: AbortSignal;
@@ -23,7 +24,7 @@ export function explainRefusal(message: string): void {
 export async function runJob(
   noticeId: string,
   name: string,
-  makeFile: (workshop: Workshop) => Promise<LocalFile>,
+  makeFile: (context: JobContext) => Promise<LocalFile>,
 ): Promise<boolean> {
   const controller = new AbortController();
   const { signal } = controller;

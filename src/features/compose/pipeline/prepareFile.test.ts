@@ -17,8 +17,8 @@ const fileOf = (name, ...parts) => ({
 });
 
 function prepare(file, picked = {}) {
-  const workshop = { folder: 'work', signal: new AbortController().signal, onProgress() {} };
-  return prepareFile({ uri: temporaryFile(file), name: file.name, ...picked }, workshop);
+  const context = { folder: 'work', signal: new AbortController().signal, onProgress() {} };
+  return prepareFile({ uri: temporaryFile(file), name: file.name, ...picked }, context);
 }
 
 async function upload(staff, { name, path }) {

@@ -5,7 +5,7 @@ import type { LocalFile } from '../../../shared/offline/queue';
 import { formatDay } from '../../../shared/utils/dates';
 import { extensionOf } from '../../../shared/utils/fileName';
 import type { PickedFile } from '../../../store/drafts';
-import type { Workshop } from '../attaching/jobs';
+import type { JobContext } from '../attaching/jobs';
 import { copyIn } from './copyIn';
 import { checkLimit, inspect, type InspectedFile } from './inspect';
 import { shrinkImage } from './shrinkImage';
@@ -25,18 +25,18 @@ function nameFor(given: string | null, original: InspectedFile, ready: Inspected
   return [...stem].slice(0, MAX_LENGTH.fileName - ending.length).join('') + ending;
 }
 
-async function shrink(original: InspectedFile, picked: PickedFile, workshop: Workshop) {
-  if (original.kind === 'image') return shrinkImage(original, workshop.folder);
+async function shrink(original: InspectedFile, picked: PickedFile, context: JobContext) {
+  if (original.kind === 'image') return shrinkImage(original, context.folder);
   if (!picked.isFromCamera) checkLimit(original);
-  return original.kind === 'video' ? shrinkVideo(original, workshop) : original;
+  return original.kind === 'video' ? shrinkVideo(original, context) : original;
 }
 
 /** Leaves the picked file alone. A refusal is in the words that the server would use. */
-export async function prepareFile(picked: PickedFile, workshop: Workshop): Promise<LocalFile> {
-  const copyPath = `${workshop.folder}/original`;
+export async function prepareFile(picked: PickedFile, context: JobContext): Promise<LocalFile> {
+  const copyPath = `${context.folder}/original`;
   await copyIn(picked, copyPath);
   const original = await inspect(copyPath);
-  const ready = await shrink(original, picked, workshop);
+  const ready = await shrink(original, picked, context);
   checkLimit(ready);
 
   const { path, kind, mime, sizeBytes, seconds } = ready;

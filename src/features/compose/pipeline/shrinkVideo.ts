@@ -1,9 +1,9 @@
 import { device } from '../../../shared/device';
-import type { Workshop } from '../attaching/jobs';
+import type { JobContext } from '../attaching/jobs';
 import { takeResult } from './copyIn';
 import type { InspectedFile } from './inspect';
 
-async function compress(video: InspectedFile, { folder, signal, onProgress }: Workshop) {
+async function compress(video: InspectedFile, { folder, signal, onProgress }: JobContext) {
   const { files, compressVideo } = device();
   const uri = files.uriOf(video.path);
 
@@ -18,9 +18,9 @@ async function compress(video: InspectedFile, { folder, signal, onProgress }: Wo
 /** Keeps the video as it came if the compressor fails, enlarges it or, as Android's can, drops its sound. */
 export async function shrinkVideo(
   video: InspectedFile,
-  workshop: Workshop,
+  context: JobContext,
 ): Promise<InspectedFile> {
-  const shrunk = await compress(video, workshop).catch(() => video);
+  const shrunk = await compress(video, context).catch(() => video);
   const isWhole = shrunk.hasPicture && shrunk.hasSound === video.hasSound;
   return isWhole && shrunk.sizeBytes < video.sizeBytes ? shrunk : video;
 }

@@ -5,7 +5,7 @@ import { Gradient } from '../../../shared/components/Gradient';
 import { Icon } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { useStayAwake } from '../../../shared/hooks/useStayAwake';
+import { useStayAwake } from '../../../shared/hooks/ui/useStayAwake';
 import { colors } from '../../../shared/theme';
 import { formatDuration } from '../../../shared/utils/dates';
 import { styles } from './record.styles';

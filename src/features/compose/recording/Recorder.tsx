@@ -10,7 +10,7 @@ import { Footer } from '../../../shared/components/Footer';
 import { ScreenBody } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { TintedIcon } from '../../../shared/components/TintedIcon';
-import { useConfirmLeaving } from '../../../shared/hooks/useConfirmLeaving';
+import { useConfirmLeaving } from '../../../shared/hooks/ui/useConfirmLeaving';
 import { confirm } from '../../../store/dialog';
 import { showToast } from '../../../store/toast';
 import { attachFile } from '../attaching/attachFile';

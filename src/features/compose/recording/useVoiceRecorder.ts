@@ -6,7 +6,7 @@ import {
 } from 'expo-audio';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { device } from '../../../shared/device';
-import { useSingleTap } from '../useSingleTap';
+import { useSingleTap } from '../../../shared/hooks/ui/useSingleTap';
 
 /** Half an hour at this rate is under 15 MB, so a clip is never over the audio limit. */
 export const MAX_MINUTES = 30;

@@ -8,13 +8,13 @@ import { Card } from '../../../shared/components/Card';
 import { SpacePill } from '../../../shared/components/Pill';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
-import { useRegenerateCode } from '../../../shared/hooks/useJoining';
-import { useMember } from '../../../shared/hooks/useUser';
+import { useMember } from '../../../shared/hooks/account/useUser';
+import { useRegenerateCode } from '../../../shared/hooks/department/useJoining';
 import { colors, spacing } from '../../../shared/theme';
 import { confirm } from '../../../store/dialog';
 import { showErrorToast, showToast } from '../../../store/toast';
+import { shareCode } from './codeActions';
 import { formatCode } from './formatCode';
-import { shareCode } from './handOut';
 import { JoinQr } from './JoinQr';
 
 const QR_SHARE_OF_WIDTH = 0.29;

@@ -10,14 +10,14 @@ import { Gradient } from '../../../shared/components/Gradient';
 import { ScreenBody } from '../../../shared/components/Screen';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
-import { useJoinCodes } from '../../../shared/hooks/useJoining';
-import { useStayAwake } from '../../../shared/hooks/useStayAwake';
-import { useMember } from '../../../shared/hooks/useUser';
+import { useMember } from '../../../shared/hooks/account/useUser';
+import { useJoinCodes } from '../../../shared/hooks/department/useJoining';
+import { useStayAwake } from '../../../shared/hooks/ui/useStayAwake';
 import type { ScreenProps } from '../../../shared/routes';
 import { colors, spacing } from '../../../shared/theme';
 import { showErrorToast } from '../../../store/toast';
+import { copyCode, printPoster, shareCode } from './codeActions';
 import { formatCode } from './formatCode';
-import { copyCode, printPoster, shareCode } from './handOut';
 import { JoinQr } from './JoinQr';
 import { styles } from './qrCode.styles';
 

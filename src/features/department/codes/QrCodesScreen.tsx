@@ -10,13 +10,13 @@ import { MenuHead } from '../../../shared/components/overlays/MenuHead';
 import { LinkRow } from '../../../shared/components/Row';
 import { Screen, ScreenBody } from '../../../shared/components/Screen';
 import { Skeleton } from '../../../shared/components/Skeleton';
-import { useJoinCodes } from '../../../shared/hooks/useJoining';
-import { useMember } from '../../../shared/hooks/useUser';
+import { useMember } from '../../../shared/hooks/account/useUser';
+import { useJoinCodes } from '../../../shared/hooks/department/useJoining';
 import type { ScreenProps } from '../../../shared/routes';
 import { spaceTones } from '../../../shared/theme';
 import { openMenu } from '../../../store/menu';
+import { printPoster } from './codeActions';
 import { CodeCard } from './CodeCard';
-import { printPoster } from './handOut';
 
 export function QrCodesScreen({ navigation }: ScreenProps<'QrCodes'>) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useUser } from '../../../shared/hooks/useUser';
+import { useUser } from '../../../shared/hooks/account/useUser';
 
 /** Kept outside React, because the navigator starts afresh once the department exists. */
 let founderId: string | null = null;

@@ -5,7 +5,7 @@ import { Button } from '../../../shared/components/Button';
 import { ButtonRow } from '../../../shared/components/ButtonRow';
 import { Card } from '../../../shared/components/Card';
 import { Row } from '../../../shared/components/Row';
-import { useReceivedInvitations } from '../../../shared/hooks/useInvitations';
+import { useReceivedInvitations } from '../../../shared/hooks/department/useInvitations';
 import { colors } from '../../../shared/theme';
 import { useInvitationAnswers } from './useInvitationAnswers';
 

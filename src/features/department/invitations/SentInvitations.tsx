@@ -6,7 +6,10 @@ import { RowsCard } from '../../../shared/components/Card';
 import { IconButton } from '../../../shared/components/IconButton';
 import { LinkRow, Row } from '../../../shared/components/Row';
 import { TextLink } from '../../../shared/components/TextLink';
-import { useDeleteInvitation, useSentInvitations } from '../../../shared/hooks/useInvitations';
+import {
+  useDeleteInvitation,
+  useSentInvitations,
+} from '../../../shared/hooks/department/useInvitations';
 import { formatDay } from '../../../shared/utils/dates';
 import { confirm } from '../../../store/dialog';
 import { showErrorToast } from '../../../store/toast';

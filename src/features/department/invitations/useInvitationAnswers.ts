@@ -1,6 +1,9 @@
 import type { Invitation } from '@pinweek/contract';
-import { useAcceptInvitation, useDeleteInvitation } from '../../../shared/hooks/useInvitations';
-import { isInDepartment, useUser } from '../../../shared/hooks/useUser';
+import { isInDepartment, useUser } from '../../../shared/hooks/account/useUser';
+import {
+  useAcceptInvitation,
+  useDeleteInvitation,
+} from '../../../shared/hooks/department/useInvitations';
 import { t } from '../../../shared/i18n';
 import { showErrorToast, showToast } from '../../../store/toast';
 import { agreesToLeave } from '../join/questions';

@@ -1,10 +1,10 @@
 import type { Invitation } from '@pinweek/contract';
 import { useEffect, useEffectEvent } from 'react';
-import { useReceivedInvitations } from '../../../shared/hooks/useInvitations';
+import { useReceivedInvitations } from '../../../shared/hooks/department/useInvitations';
 import { t } from '../../../shared/i18n';
 import { choose } from '../../../store/dialog';
+import { useSeenNewsStore } from '../../../store/seenNews';
 import { showErrorToast, showToast } from '../../../store/toast';
-import { useToldStore } from '../../../store/told';
 import { useInvitationAnswers } from './useInvitationAnswers';
 
 function askAbout({ departmentName, ownerName }: Invitation) {
@@ -36,12 +36,12 @@ export function useInvitationOffers(): void {
 
   useEffect(() => {
     if (!invitations) return;
-    const told = useToldStore.getState().invitationIds;
-    const untold = invitations.filter(({ id }) => !told.includes(id));
-    if (untold.length === 0) return;
+    const seenIds = useSeenNewsStore.getState().invitationIds;
+    const unseen = invitations.filter(({ id }) => !seenIds.includes(id));
+    if (unseen.length === 0) return;
 
-    for (const invitation of untold) void offer(invitation);
+    for (const invitation of unseen) void offer(invitation);
     const invitationIds = invitations.map(({ id }) => id);
-    useToldStore.save(() => ({ invitationIds })).catch(showErrorToast);
+    useSeenNewsStore.save(() => ({ invitationIds })).catch(showErrorToast);
   }, [invitations]);
 }

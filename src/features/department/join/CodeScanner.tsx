@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { NoCamera } from '../../../shared/components/NoCamera';
-import { useCameraAccess } from '../../../shared/hooks/useCameraAccess';
+import { useCameraAccess } from '../../../shared/hooks/ui/useCameraAccess';
 import { View } from 'react-native';
 import { styles } from './join.styles';
 import { Viewfinder } from './Viewfinder';

@@ -3,7 +3,7 @@ import { joinLink } from '@pinweek/contract';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
-import { hasProfile, useUser } from '../../../shared/hooks/useUser';
+import { hasProfile, useUser } from '../../../shared/hooks/account/useUser';
 import { createSavedStore } from '../../../store/savedStore';
 import { showErrorToast } from '../../../store/toast';
 import { explainingFailure, useJoinWithCode } from './useJoinWithCode';

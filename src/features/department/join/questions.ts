@@ -1,6 +1,6 @@
 /** What a user is asked, or told, before a code or an invitation changes where they belong. */
 import { isStaffMember, type JoinPreview, type User } from '@pinweek/contract';
-import { isInDepartment, type DepartmentUser } from '../../../shared/hooks/useUser';
+import { isInDepartment, type DepartmentUser } from '../../../shared/hooks/account/useUser';
 import { t } from '../../../shared/i18n';
 import { isWaiting } from '../../../shared/offline/queue/actions';
 import { spaceTones } from '../../../shared/theme';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { isTemporary } from '../../../shared/api/errors';
-import { useJoinDepartment, usePreviewJoin } from '../../../shared/hooks/useJoining';
-import { isInDepartment, useUser } from '../../../shared/hooks/useUser';
+import { isInDepartment, useUser } from '../../../shared/hooks/account/useUser';
+import { useJoinDepartment, usePreviewJoin } from '../../../shared/hooks/department/useJoining';
 import { t } from '../../../shared/i18n';
 import { messageOf } from '../../../shared/utils/errors';
 import { confirm, inform } from '../../../store/dialog';

@@ -6,8 +6,8 @@ import { Card, cardStyle } from '../../../shared/components/Card';
 import { Pill } from '../../../shared/components/Pill';
 import { Text } from '../../../shared/components/Text';
 import { MENU_BUTTON_ROOM, WithMenu } from '../../../shared/components/WithMenu';
-import { useIsTextLarge } from '../../../shared/hooks/useIsTextLarge';
-import { useUser } from '../../../shared/hooks/useUser';
+import { useUser } from '../../../shared/hooks/account/useUser';
+import { useIsTextLarge } from '../../../shared/hooks/ui/useIsTextLarge';
 import { colors, spacing } from '../../../shared/theme';
 
 export function MemberCard({ member, onMenu }: { member: Member; onMenu(member: Member): void }) {

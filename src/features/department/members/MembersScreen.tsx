@@ -5,7 +5,7 @@ import { Header } from '../../../shared/components/Header';
 import { Screen } from '../../../shared/components/Screen';
 import { SearchField } from '../../../shared/components/SearchField';
 import { Segmented } from '../../../shared/components/Segmented';
-import { useDebounced } from '../../../shared/hooks/useDebounced';
+import { useDebounced } from '../../../shared/hooks/ui/useDebounced';
 import type { ScreenProps } from '../../../shared/routes';
 import { MemberList } from './MemberList';
 

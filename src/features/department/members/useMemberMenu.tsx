@@ -6,9 +6,9 @@ import {
   type Space,
 } from '@pinweek/contract';
 import { MenuHead } from '../../../shared/components/overlays/MenuHead';
-import { useMoveMember, useRemoveMember } from '../../../shared/hooks/useMembers';
-import { useTransferOwnership } from '../../../shared/hooks/useOwnership';
-import { useUser } from '../../../shared/hooks/useUser';
+import { useUser } from '../../../shared/hooks/account/useUser';
+import { useMoveMember, useRemoveMember } from '../../../shared/hooks/department/useMembers';
+import { useTransferOwnership } from '../../../shared/hooks/department/useOwnership';
 import { t } from '../../../shared/i18n';
 import { spaceTones } from '../../../shared/theme';
 import { confirm } from '../../../store/dialog';

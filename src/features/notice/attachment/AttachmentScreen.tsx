@@ -8,7 +8,7 @@ import { FullScreenHeader } from '../../../shared/components/FullScreenHeader';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ScreenBody } from '../../../shared/components/Screen';
 import { device } from '../../../shared/device';
-import { useNotice } from '../../../shared/hooks/useNotice';
+import { useNotice } from '../../../shared/hooks/notices/useNotice';
 import type { ScreenProps } from '../../../shared/routes';
 import { styles } from './attachment.styles';
 import { AwaitedFile } from './AwaitedFile';

@@ -5,7 +5,7 @@ import { FileProblem } from '../../../shared/components/attachment/FileProblem';
 import { previewStyles } from '../../../shared/components/attachment/preview.styles';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { TintedIcon } from '../../../shared/components/TintedIcon';
-import type { CachedFile } from '../../../shared/hooks/useCachedFile';
+import type { CachedFile } from '../../../shared/hooks/notices/useCachedFile';
 import { kindTones } from '../../../shared/theme';
 import { messageOf } from '../../../shared/utils/errors';
 import { useIsOffline } from '../../../store/connection';

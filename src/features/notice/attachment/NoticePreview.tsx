@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { shareAttachment } from '../../../shared/attachments/handOver';
 import { FilePreview } from '../../../shared/components/attachment/FilePreview';
-import type { CachedFile } from '../../../shared/hooks/useCachedFile';
+import type { CachedFile } from '../../../shared/hooks/notices/useCachedFile';
 import { AwaitedFile } from './AwaitedFile';
 import type { NoticeWithFile } from './useNoticeFile';
 import { VideoPoster } from './VideoPoster';

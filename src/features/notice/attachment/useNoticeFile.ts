@@ -1,5 +1,5 @@
 import type { Attachment } from '@pinweek/contract';
-import { useCachedFile, type CachedFile } from '../../../shared/hooks/useCachedFile';
+import { useCachedFile, type CachedFile } from '../../../shared/hooks/notices/useCachedFile';
 import type { ShownNotice } from '../../../shared/offline/queue';
 
 export type NoticeWithFile = ShownNotice & { attachment: Attachment };

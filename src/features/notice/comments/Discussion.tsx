@@ -2,7 +2,7 @@ import type { Notice } from '@pinweek/contract';
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useComments } from '../../../shared/hooks/useComments';
+import { useComments } from '../../../shared/hooks/comments/useComments';
 import { spacing } from '../../../shared/theme';
 import { CommentFooter } from './CommentFooter';
 import { CommentRow } from './CommentRow';

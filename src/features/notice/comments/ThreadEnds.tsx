@@ -7,7 +7,7 @@ import { RetryBanner } from '../../../shared/components/RetryBanner';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { SkeletonRow } from '../../../shared/components/Skeleton';
 import { Text } from '../../../shared/components/Text';
-import type { CommentThread } from '../../../shared/hooks/useComments';
+import type { CommentThread } from '../../../shared/hooks/comments/useComments';
 import { colors } from '../../../shared/theme';
 import { useIsOffline } from '../../../store/connection';
 import { styles } from './discussion.styles';

@@ -1,8 +1,8 @@
 import { commentTextSchema, textLength, type NewComment } from '@pinweek/contract';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
-import { useSendComment } from '../../../shared/hooks/useComments';
-import { useConfirmLeaving } from '../../../shared/hooks/useConfirmLeaving';
+import { useSendComment } from '../../../shared/hooks/comments/useComments';
+import { useConfirmLeaving } from '../../../shared/hooks/ui/useConfirmLeaving';
 import { t } from '../../../shared/i18n';
 import { messageOf } from '../../../shared/utils/errors';
 import { useConnectionStore } from '../../../store/connection';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { NoCamera } from '../../../shared/components/NoCamera';
-import { useCameraAccess } from '../../../shared/hooks/useCameraAccess';
+import { useCameraAccess } from '../../../shared/hooks/ui/useCameraAccess';
 import { styles } from './capture.styles';
 import { PageCamera, type PageCameraProps } from './PageCamera';
 

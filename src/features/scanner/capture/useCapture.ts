@@ -1,5 +1,6 @@
 import type { CameraView } from 'expo-camera';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { useSingleTap } from '../../../shared/hooks/ui/useSingleTap';
 import { t } from '../../../shared/i18n';
 import { showErrorToast } from '../../../store/toast';
 import { tellPageLimit } from '../questions';
@@ -11,19 +12,17 @@ type Source = 'camera' | 'gallery';
 /** Gets photos from one source at a time. A retake or an import ends the visit to the camera. */
 export function useCapture(retakeId: string | undefined, onFinished: () => void) {
   const [busyWith, setBusyWith] = useState<Source | null>(null);
-  // A second tap can come before the next render, and both sources reject an overlapping call.
-  const isBusy = useRef(false);
+  // Both sources reject a call that overlaps another.
+  const runAlone = useSingleTap();
 
-  async function getFrom(source: Source, get: () => Promise<void>) {
-    if (isBusy.current) return;
-    if (roomLeft(retakeId) <= 0) return tellPageLimit(t('scanner.limit.full'));
+  const getFrom = (source: Source, get: () => Promise<void>) =>
+    runAlone(async () => {
+      if (roomLeft(retakeId) <= 0) return tellPageLimit(t('scanner.limit.full'));
 
-    isBusy.current = true;
-    setBusyWith(source);
-    await get().catch(showErrorToast);
-    isBusy.current = false;
-    setBusyWith(null);
-  }
+      setBusyWith(source);
+      await get().catch(showErrorToast);
+      setBusyWith(null);
+    });
 
   const shoot = (camera: CameraView) =>
     getFrom('camera', async () => {

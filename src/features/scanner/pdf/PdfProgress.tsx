@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
-import { useStayAwake } from '../../../shared/hooks/useStayAwake';
+import { useStayAwake } from '../../../shared/hooks/ui/useStayAwake';
 import { scanPages } from '../../../store/scan';
 import { makePdf } from './makePdf';
 

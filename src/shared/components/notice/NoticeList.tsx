@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
-import type { NoticeListState } from '../../hooks/useNoticeList';
+import type { NoticeListState } from '../../hooks/notices/useNoticeList';
 import { useNoticeMenu } from '../../menus/useNoticeMenu';
 import { PagedList } from '../PagedList';
 import { NoticeCard } from './NoticeCard';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useActionProgress, type Phase } from '../../hooks/useQueue';
+import { useActionProgress, type Phase } from '../../hooks/queue/useQueue';
 import { colors, spacing, type IconName, type Tone } from '../../theme';
 import { Pill } from '../Pill';
 import { ProgressBar } from '../ProgressBar';

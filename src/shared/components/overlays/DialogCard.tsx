@@ -4,7 +4,7 @@ import { colors, radius, shadows, spacing } from '../../theme';
 import { Button } from '../Button';
 import { Text } from '../Text';
 import { TintedIcon } from '../TintedIcon';
-import { FirstRead } from './FirstRead';
+import { ScreenReaderFocus } from './ScreenReaderFocus';
 import { Scrim } from './Scrim';
 
 export function DialogCard({ dialog }: { dialog: Dialog }) {
@@ -15,11 +15,11 @@ export function DialogCard({ dialog }: { dialog: Dialog }) {
           <View style={styles.icon}>
             <TintedIcon icon={dialog.icon} tone={dialog.tone} size={60} />
           </View>
-          <FirstRead key={dialog.title}>
+          <ScreenReaderFocus key={dialog.title}>
             <Text role="heading" variant="heading" centered style={styles.title}>
               {dialog.title}
             </Text>
-          </FirstRead>
+          </ScreenReaderFocus>
           <Text color={colors.muted} centered style={styles.message}>
             {dialog.message}
           </Text>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useCacheIndex } from '../../../store/cacheIndex';
 import { useHandOverStore } from '../../../store/handOvers';
-import { useDebounced } from '../../hooks/useDebounced';
+import { useDebounced } from '../../hooks/ui/useDebounced';
 import { colors, kindTones, shadows, spacing } from '../../theme';
 import { formatProgress } from '../../utils/fileSize';
 import { Card } from '../Card';

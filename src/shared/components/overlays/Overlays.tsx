@@ -5,9 +5,9 @@ import { useMenuStore } from '../../../store/menu';
 import { useToastStore } from '../../../store/toast';
 import { ActionMenu } from './ActionMenu';
 import { DialogCard } from './DialogCard';
-import { Dock } from './Dock';
 import { DownloadBars } from './DownloadBars';
 import { TapShield } from './TapShield';
+import { ToastArea } from './ToastArea';
 import { ToastBar } from './ToastBar';
 
 /**
@@ -25,10 +25,10 @@ export function Overlays({ children }: { children: ReactNode }) {
       <View aria-hidden={Boolean(menu ?? dialog)} collapsable={false} style={styles.app}>
         {children}
       </View>
-      <Dock>
+      <ToastArea>
         <DownloadBars />
         {toast && <ToastBar toast={toast} />}
-      </Dock>
+      </ToastArea>
       {dialog && <DialogCard dialog={dialog} />}
       {menu && !dialog && <ActionMenu menu={menu} />}
       <TapShield after={dialog ?? menu} />

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useAndroidBack } from '../../hooks/ui/useAndroidBack';
 import { colors, spacing } from '../../theme';
 
 interface Props {

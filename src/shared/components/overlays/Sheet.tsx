@@ -12,7 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radius, shadows, spacing } from '../../theme';
-import { FirstRead } from './FirstRead';
+import { ScreenReaderFocus } from './ScreenReaderFocus';
 import { Scrim } from './Scrim';
 
 const SLIDE_IN = SlideInDown.duration(280).easing(Easing.bezier(0.1, 0.8, 0.2, 1));
@@ -61,7 +61,7 @@ export function Sheet({ head, onClose, children }: Props) {
           <GestureDetector gesture={headSwipe}>
             <View collapsable={false}>
               <View style={styles.handle} />
-              <FirstRead style={styles.head}>{head}</FirstRead>
+              <ScreenReaderFocus style={styles.head}>{head}</ScreenReaderFocus>
             </View>
           </GestureDetector>
           <GestureDetector gesture={listSwipe}>

@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { useDebounced } from '../../hooks/useDebounced';
+import { useDebounced } from '../../hooks/ui/useDebounced';
 
 const DOUBLE_TAP_MS = 300;
 

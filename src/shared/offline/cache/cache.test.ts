@@ -5,7 +5,7 @@ import { physics, studentOf } from '../../../../dev/testing/people';
 import { loseServer, quitApp, regainServer, signInPhoneAs } from '../../../../dev/testing/phone';
 import { runInBackground } from '../../background';
 import { device } from '../../device';
-import { checkSavedNotices } from '../../hooks/checkSavedNotices';
+import { checkSavedNotices } from '../../hooks/notices/checkSavedNotices';
 import * as noticeService from '../../services/notices';
 import {
   cachedFilePath,

@@ -2,7 +2,7 @@ import { MAX_CACHED_FILE_BYTES, type Attachment, type Notice } from '@pinweek/co
 import { useCacheIndex, type FileState } from '../../../store/cacheIndex';
 import { device } from '../../device';
 import { downloadFile } from '../../services/files';
-import { onShelf } from './shelf';
+import { withReaderCache } from './access';
 
 const FOLDER = 'notices';
 
@@ -62,7 +62,7 @@ export function keepFile({ id, attachment }: NoticeFile): void {
 /** The saved file, once a download under way has ended. Null when the phone does not have it. */
 export async function cachedFilePath({ attachment }: NoticeFile): Promise<string | null> {
   if (!attachment) return null;
-  const underWay = await onShelf(async () => downloads.get(attachment.fileKey));
+  const underWay = await withReaderCache(async () => downloads.get(attachment.fileKey));
   await underWay?.ended;
 
   const state = stateOf(attachment.fileKey);

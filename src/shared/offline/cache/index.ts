@@ -19,4 +19,4 @@ export {
   retryFile,
   saveNotice,
 } from './notices';
-export { savedNoticesChanged } from './shelf';
+export { savedNoticesChanged } from './access';

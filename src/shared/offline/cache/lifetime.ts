@@ -1,21 +1,21 @@
 import type { Actor } from '@pinweek/contract';
 import { useCacheIndex } from '../../../store/cacheIndex';
+import { withDatabase, withReaderCache } from './access';
 import { indexFilesOnDisk, removeAllFiles, removeStrayFiles } from './files';
 import { forgetExpired } from './notices';
 import { setUpDatabase } from './schema';
-import { onDatabase, onShelf } from './shelf';
 import { deleteAllExcept, selectIndex } from './tables';
 
 /** Also clears away whatever an earlier reader left, should the app have been killed as they went. */
 export async function openCache({ id, departmentId, space }: Actor): Promise<void> {
   useCacheIndex.setState({ reader: `${id}/${departmentId}/${space}` });
 
-  await onShelf(async (shelf) => {
+  await withReaderCache(async (cache) => {
     await indexFilesOnDisk();
-    await setUpDatabase(shelf.db);
-    useCacheIndex.setState({ notices: await selectIndex(shelf) });
+    await setUpDatabase(cache.db);
+    useCacheIndex.setState({ notices: await selectIndex(cache) });
     await removeStrayFiles();
-    await deleteAllExcept(shelf.db, shelf.reader);
+    await deleteAllExcept(cache.db, cache.reader);
   });
   await forgetExpired();
 }
@@ -27,7 +27,7 @@ export async function openCache({ id, departmentId, space }: Actor): Promise<voi
 export async function closeCache(): Promise<void> {
   useCacheIndex.setState({ reader: null });
 
-  await onDatabase(async (db) => {
+  await withDatabase(async (db) => {
     useCacheIndex.setState({ notices: [] });
     await removeAllFiles();
     await setUpDatabase(db);

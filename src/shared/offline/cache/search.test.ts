@@ -7,58 +7,58 @@ import { isListedIn } from '../../utils/noticeLists';
 import { setUpDatabase } from './schema';
 import { deleteNotices, selectPage, upsertNotice } from './tables';
 
-async function shelfOf(notices) {
-  const shelf = { db: device().database, reader: 'mira' };
-  await setUpDatabase(shelf.db);
-  for (const notice of notices) await upsertNotice(shelf, notice);
-  return shelf;
+async function cacheOf(notices) {
+  const cache = { db: device().database, reader: 'mira' };
+  await setUpDatabase(cache.db);
+  for (const notice of notices) await upsertNotice(cache, notice);
+  return cache;
 }
 
-async function titlesOn(shelf, query) {
-  const { notices } = await selectPage(shelf, query);
+async function titlesIn(cache, query) {
+  const { notices } = await selectPage(cache, query);
   return notices.map(({ title }) => title);
 }
 
 test.each(searchCases)('$query finds $finds', async ({ query, finds }) => {
-  const shelf = await shelfOf(searchNotices.map(madeUpNotice));
+  const cache = await cacheOf(searchNotices.map(madeUpNotice));
 
-  const found = await titlesOn(shelf, { q: query });
+  const found = await titlesIn(cache, { q: query });
 
   expect(found.sort()).toEqual(finds);
 });
 
 test('an edited notice is found by its new words only', async () => {
   const notice = madeUpNotice({ title: 'Lab moved' });
-  const shelf = await shelfOf([notice, { ...notice, title: 'Lab closed' }]);
+  const cache = await cacheOf([notice, { ...notice, title: 'Lab closed' }]);
 
-  expect(await titlesOn(shelf, { q: 'moved' })).toEqual([]);
-  expect(await titlesOn(shelf, { q: 'closed' })).toEqual(['Lab closed']);
+  expect(await titlesIn(cache, { q: 'moved' })).toEqual([]);
+  expect(await titlesIn(cache, { q: 'closed' })).toEqual(['Lab closed']);
 });
 
 test("a deleted notice's words leave the search index", async () => {
   const notice = madeUpNotice();
-  const shelf = await shelfOf([notice]);
+  const cache = await cacheOf([notice]);
 
-  await deleteNotices(shelf, [notice.id]);
+  await deleteNotices(cache, [notice.id]);
 
-  expect(await shelf.db.all(`SELECT rowid FROM notice_search('moved')`, [])).toEqual([]);
+  expect(await cache.db.all(`SELECT rowid FROM notice_search('moved')`, [])).toEqual([]);
 });
 
 test("a space's list holds only its notices", async () => {
-  const shelf = await shelfOf([
+  const cache = await cacheOf([
     madeUpNotice({ title: 'For UG' }),
     madeUpNotice({ title: 'For PG and alumni', spaces: ['pg', 'alumni'] }),
   ]);
 
-  expect(await titlesOn(shelf, { space: 'pg' })).toEqual(['For PG and alumni']);
+  expect(await titlesIn(cache, { space: 'pg' })).toEqual(['For PG and alumni']);
 });
 
 test('pages follow each other, newest first', async () => {
   const { notices } = madeUpBoard(70);
-  const shelf = await shelfOf(notices);
+  const cache = await cacheOf(notices);
 
-  const first = await selectPage(shelf, { q: 'notice' });
-  const second = await selectPage(shelf, { q: 'notice', cursor: first.nextCursor });
+  const first = await selectPage(cache, { q: 'notice' });
+  const second = await selectPage(cache, { q: 'notice', cursor: first.nextCursor });
 
   expect([...first.notices, ...second.notices]).toEqual(notices);
   expect(second.nextCursor).toBeNull();
@@ -71,12 +71,12 @@ test('any query finds what a plain reading of the text finds', async () => {
     numRuns: 40,
   });
   const notices = titles.map((title, minutesOld) => madeUpNotice({ title, minutesOld }));
-  const shelf = await shelfOf(notices);
+  const cache = await cacheOf(notices);
 
   await fc.assert(
     fc.asyncProperty(fc.string({ unit, maxLength: 5 }), async (q) => {
       const expected = notices.filter(isListedIn({ q })).map(({ title }) => title);
-      expect(await titlesOn(shelf, { q })).toEqual(expected);
+      expect(await titlesIn(cache, { q })).toEqual(expected);
     }),
     { seed: 7, numRuns: 300 },
   );

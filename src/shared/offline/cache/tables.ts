@@ -10,8 +10,8 @@ import {
 import type { Database } from '../../device/database';
 import { foldedTextOf, positionOf } from '../../utils/noticeLists';
 
-/** One reader's rows. A reader is an account in one department and space. */
-export interface Shelf {
+/** The database, and whose rows to use. A reader is an account in one department and space. */
+export interface ReaderCache {
   db: Database;
   reader: string;
 }
@@ -32,7 +32,7 @@ export function entryOf({ id, expiresAt, attachment }: Notice): IndexEntry {
   };
 }
 
-export function selectIndex({ db, reader }: Shelf): Promise<IndexEntry[]> {
+export function selectIndex({ db, reader }: ReaderCache): Promise<IndexEntry[]> {
   return db.all(
     `SELECT id, expires_at AS expiresAt, file_key AS fileKey, size_bytes AS sizeBytes
      FROM notices
@@ -41,7 +41,7 @@ export function selectIndex({ db, reader }: Shelf): Promise<IndexEntry[]> {
   );
 }
 
-export function upsertNotice({ db, reader }: Shelf, notice: Notice): Promise<void> {
+export function upsertNotice({ db, reader }: ReaderCache, notice: Notice): Promise<void> {
   const { id, expiresAt, fileKey, sizeBytes } = entryOf(notice);
   return db.run(
     `INSERT INTO notices (
@@ -67,7 +67,10 @@ export function upsertNotice({ db, reader }: Shelf, notice: Notice): Promise<voi
   );
 }
 
-export async function selectNotice({ db, reader }: Shelf, id: string): Promise<Notice | null> {
+export async function selectNotice(
+  { db, reader }: ReaderCache,
+  id: string,
+): Promise<Notice | null> {
   const [row] = await db.all<{ notice: string }>(
     'SELECT notice FROM notices WHERE reader = ? AND id = ?',
     [reader, id],
@@ -93,7 +96,7 @@ function conditionsFor(query: string) {
 
 /** Answers as `GET /notices` does. */
 export async function selectPage(
-  { db, reader }: Shelf,
+  { db, reader }: ReaderCache,
   { space, q = '', cursor }: NoticeListQuery,
 ): Promise<NoticePage> {
   const conditions = conditionsFor(q);
@@ -119,7 +122,7 @@ function scrubSearchIndex(db: Database): Promise<void> {
   return db.exec("INSERT INTO notice_search (notice_search) VALUES ('optimize')");
 }
 
-export async function deleteNotices({ db, reader }: Shelf, ids: string[]): Promise<void> {
+export async function deleteNotices({ db, reader }: ReaderCache, ids: string[]): Promise<void> {
   await db.run('DELETE FROM notices WHERE reader = ? AND id IN (SELECT value FROM json_each(?))', [
     reader,
     JSON.stringify(ids),
@@ -133,7 +136,10 @@ export async function deleteAllExcept(db: Database, reader: string | null): Prom
   await scrubSearchIndex(db);
 }
 
-export async function selectComments({ db, reader }: Shelf, id: string): Promise<Comment[] | null> {
+export async function selectComments(
+  { db, reader }: ReaderCache,
+  id: string,
+): Promise<Comment[] | null> {
   const [row] = await db.all<{ comments: string | null }>(
     'SELECT comments FROM notices WHERE reader = ? AND id = ?',
     [reader, id],
@@ -141,7 +147,7 @@ export async function selectComments({ db, reader }: Shelf, id: string): Promise
   return row?.comments ? JSON.parse(row.comments) : null;
 }
 
-export async function selectCommentIds({ db, reader }: Shelf): Promise<string[]> {
+export async function selectCommentIds({ db, reader }: ReaderCache): Promise<string[]> {
   const rows = await db.all<{ id: string }>(
     `SELECT comment.value ->> 'id' AS id
      FROM notices, json_each(comments) AS comment
@@ -152,7 +158,7 @@ export async function selectCommentIds({ db, reader }: Shelf): Promise<string[]>
 }
 
 export function updateComments(
-  { db, reader }: Shelf,
+  { db, reader }: ReaderCache,
   id: string,
   comments: Comment[],
 ): Promise<void> {

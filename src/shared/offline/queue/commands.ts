@@ -11,7 +11,7 @@ import {
   type ActionRequest,
   type PendingAction,
 } from './actions';
-import { findTwin, withAdded, withDiscarded, withRetried } from './editing';
+import { findDuplicate, withAdded, withDiscarded, withRetried } from './editing';
 import {
   findAction,
   inTurn,
@@ -50,10 +50,10 @@ export const enqueue = (request: ActionRequest): Promise<string> =>
     if (!user?.departmentId) throw new Error('Only a member of a department can queue an action.');
 
     const action = newAction(asSaved(request), user.departmentId);
-    const twin = findTwin(savedActions(), action);
-    if (twin) {
-      await saveActions(withRetried(savedActions(), twin.id));
-      return twin.id;
+    const duplicate = findDuplicate(savedActions(), action);
+    if (duplicate) {
+      await saveActions(withRetried(savedActions(), duplicate.id));
+      return duplicate.id;
     }
 
     await addWithOwnFile(action, user.id);

@@ -75,7 +75,7 @@ export function withAdded(actions: PendingAction[], added: PendingAction): Pendi
 }
 
 /** The action that already does what this one asks, as after a double tap. */
-export function findTwin(
+export function findDuplicate(
   actions: PendingAction[],
   added: PendingAction,
 ): PendingAction | undefined {
