@@ -1,4 +1,3 @@
-import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { device } from '../../device';
 import { previewStyles } from './preview.styles';
 import { Spinner } from './Spinner';
 import { usePauseOnLeaving } from './usePauseOnLeaving';
+import { usePlayerValue } from './usePlayerValue';
 import type { ViewerProps } from './viewer';
 
 export interface VideoProps extends Pick<ViewerProps, 'uri' | 'onError'> {
@@ -15,7 +15,7 @@ export interface VideoProps extends Pick<ViewerProps, 'uri' | 'onError'> {
 
 export default function VideoSurface({ uri, headers, playsAtOnce, onError }: VideoProps) {
   const player = useVideoPlayer({ uri, headers });
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const status = usePlayerValue(player, 'statusChange', () => player.status);
   const view = useRef<VideoView>(null);
   const isFullScreen = useRef(false);
   const fail = useEffectEvent(onError);
@@ -25,10 +25,9 @@ export default function VideoSurface({ uri, headers, playsAtOnce, onError }: Vid
     if (playsAtOnce) player.play();
   }, [player, playsAtOnce]);
 
-  // The player is asked, since it can fail before anything listens to it.
   useEffect(() => {
-    if (player.status === 'error') fail();
-  }, [player, status]);
+    if (status === 'error') fail();
+  }, [status]);
 
   // The system's full screen would outlive this view when its notice goes.
   useLayoutEffect(() => {

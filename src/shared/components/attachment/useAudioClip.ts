@@ -1,6 +1,7 @@
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { usePauseOnLeaving } from './usePauseOnLeaving';
+import { usePlayerValue } from './usePlayerValue';
 import type { ViewerProps } from './viewer';
 
 export type AudioProps = Pick<ViewerProps, 'uri' | 'durationSec' | 'onError'>;
@@ -12,6 +13,11 @@ const END_MARGIN_SEC = 0.1;
 export function useAudioClip({ uri, durationSec, onError }: AudioProps) {
   const player = useAudioPlayer({ uri }, { updateInterval: 200 });
   const status = useAudioPlayerStatus(player);
+  const duration = usePlayerValue(
+    player,
+    'playbackStatusUpdate',
+    () => player.currentStatus.duration,
+  );
   const [speed, setSpeed] = useState(1);
   const fail = useEffectEvent(onError);
   usePauseOnLeaving(player);
@@ -22,7 +28,7 @@ export function useAudioClip({ uri, durationSec, onError }: AudioProps) {
     return () => updates.remove();
   }, [player]);
 
-  const length = status.duration || durationSec || 0;
+  const length = duration || durationSec || 0;
   const isAtEnd = length > 0 && status.currentTime >= length - END_MARGIN_SEC;
 
   // Without the zero tolerances, iOS may land anywhere near.
@@ -43,7 +49,7 @@ export function useAudioClip({ uri, durationSec, onError }: AudioProps) {
 
   return {
     // Android is "not loaded" again during each seek.
-    isLoading: !status.isLoaded && status.duration === 0,
+    isLoading: !status.isLoaded && duration === 0,
     isPlaying: status.playing,
     elapsed: status.currentTime,
     length,
