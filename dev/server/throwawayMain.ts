@@ -17,7 +17,8 @@ await runUntilStopped(async () => {
   const cleanUp = () => Promise.all([database.drop(), rm(filesDir, { recursive: true })]);
 
   const storage = { databaseUrl: database.url, filesDir };
-  const settings = { ...storage, host: '127.0.0.1', port, trustProxy: 0 };
+  // Trusting a forwarded address lets a test's people come from many networks.
+  const settings = { ...storage, host: '127.0.0.1', port, trustProxy: 1 };
   const server = await startDevServer(settings).catch(async (error) => {
     await cleanUp();
     throw error;

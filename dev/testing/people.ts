@@ -1,5 +1,6 @@
 /** People who act through the real API, to set the scene for a test or to check what it did. */
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
+import { globalAgent } from 'node:http';
 import type {
   Attachment,
   Comment,
@@ -26,13 +27,19 @@ export type Person = ReturnType<typeof actingAs>;
 /** Set by the test run's global set-up. */
 export const serverUrl = () => process.env.TEST_SERVER_URL as string;
 
+/** A run signs in more people than the server allows from one network. */
+const anyAddress = () => `192.0.2.${randomInt(256)}`;
+
 async function send<Reply>(method: string, url: string, data?: unknown, token?: string) {
   const reply = await axios<Reply>({
     baseURL: serverUrl(),
     method,
     url,
     data,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    headers: { Authorization: token && `Bearer ${token}`, 'X-Forwarded-For': anyAddress() },
+    // The phone's connections are cut when its app quits. These stay open.
+    httpAgent: globalAgent,
+    maxRedirects: 0,
     proxy: false,
     validateStatus: null,
   });
@@ -117,35 +124,31 @@ export async function signIn(email = unusedEmail()): Promise<Person> {
   return actingAs(await send<SignIn>('POST', '/auth/verify', { email, code }));
 }
 
-/** `person.user` is a snapshot. This takes a new one. */
-async function refreshed(person: Person): Promise<Person> {
-  return actingAs({ token: person.token, user: await person.me() });
-}
+/** `person.user` is a snapshot. This is the same person with a newer one. */
+const withUser = ({ token }: Person, user: User) => actingAs({ token, user });
 
 /** Somebody with a name and a role, in no department. */
 export async function newcomer(role: Role, displayName = 'Sam Okafor'): Promise<Person> {
   const person = await signIn();
-  await person.call('PATCH', '/me', { displayName, role });
-  return refreshed(person);
+  return withUser(person, await person.call('PATCH', '/me', { displayName, role }));
 }
 
 export async function ownerOf(name: string, displayName = 'Dr Anita Rao'): Promise<Person> {
   const owner = await newcomer('staff', displayName);
   await owner.call('POST', '/departments', { name });
-  return refreshed(owner);
+  return withUser(owner, await owner.me());
 }
 
 export async function studentOf(staff: Person, space: Space, displayName?: string) {
   const student = await newcomer('student', displayName);
-  await student.call('POST', '/join', { code: await staff.joinCode(space) });
-  return refreshed(student);
+  const code = await staff.joinCode(space);
+  return withUser(student, await student.call('POST', '/join', { code }));
 }
 
 export async function colleagueOf(owner: Person, displayName = 'Dr Erik Lind') {
   const colleague = await newcomer('staff', displayName);
   const { id } = await owner.invite(colleague.user.email);
-  await colleague.call('POST', `/invitations/${id}/accept`, {});
-  return refreshed(colleague);
+  return withUser(colleague, await colleague.call('POST', `/invitations/${id}/accept`, {}));
 }
 
 /** A new department with an empty board: its owner, and a student in each space. */
