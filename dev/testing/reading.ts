@@ -1,10 +1,10 @@
 /** What a reader does on the board, in a notice and in Search. */
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { socketOpened } from '../../src/shared/api/socket';
 import { queryClient } from '../../src/shared/api/queryClient';
 import { cachedFilePath, readSavedNotice } from '../../src/shared/offline/cache';
 import * as noticeService from '../../src/shared/services/notices';
-import { openAppAs, type Person } from './app';
+import { openAppAs, tap, type, type Person } from './app';
 
 export const fetchesEnded = () => waitFor(() => expect(queryClient.isFetching()).toBe(0));
 
@@ -19,11 +19,11 @@ export async function openLiveAppAs(person: Person) {
 }
 
 export async function openNotice({ title }) {
-  await userEvent.press(await screen.findByText(title));
+  fireEvent.press(await screen.findByText(title));
   await screen.findByRole('heading', { name: title });
 }
 
-export const goBack = () => userEvent.press(screen.getByRole('button', { name: 'Back' }));
+export const goBack = () => tap('Back');
 
 /** Opens a notice, stays until it and its file are on the phone, and returns to the board. */
 export async function readNotice(notice) {
@@ -35,8 +35,8 @@ export async function readNotice(notice) {
 }
 
 export async function searchFor(query: string) {
-  await userEvent.press(screen.getByRole('tab', { name: 'Search' }));
-  await userEvent.paste(await screen.findByLabelText('Search notices'), query);
+  await tap('Search', 'tab');
+  await type('Search notices', query);
 }
 
 export const noticeList = () => screen.getByTestId('notice-list');
@@ -47,7 +47,8 @@ export const listedTitles = () => noticeList().props.data.map(({ title }) => tit
 export const expectListed = (titles: string[]) =>
   waitFor(() => expect(listedTitles()).toEqual(titles));
 
-export const pullToRefresh = () => act(() => noticeList().props.refreshControl.props.onRefresh());
+export const pullToRefresh = () =>
+  act(async () => noticeList().props.refreshControl.props.onRefresh());
 
 /** From now on the server answers this call as usual, but its replies wait for `release`. */
 export function holdReplies(call: 'fetchNotices' | 'fetchNotice') {

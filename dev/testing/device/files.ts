@@ -8,13 +8,20 @@ import type { TestFile } from '../files';
 /** Absolute paths, URIs, and the characters that break Android's strict reading of a path. */
 const UNUSABLE_PATH = /^\/|:|\.\.\/|[[\]%#]/;
 
+function namesUnder(folder: string) {
+  if (!fs.existsSync(folder)) return [];
+  const entries = fs.readdirSync(folder, { recursive: true, withFileTypes: true });
+  return entries.filter((entry) => entry.isFile()).map(({ name }) => name);
+}
+
 /** A phone's storage, in a folder: the app's own files, and the system's temporary ones. */
 export function createStorage(root: string) {
+  const ownFolder = join(root, 'documents');
   const temporaryFolder = join(root, 'temporary');
 
   function onDisk(path: string) {
     if (UNUSABLE_PATH.test(path)) throw new Error(`A phone cannot store a file at ${path}.`);
-    return join(root, 'documents', path);
+    return join(ownFolder, path);
   }
 
   function withFolder(file: string) {
@@ -57,5 +64,10 @@ export function createStorage(root: string) {
     return pathToFileURL(file).href;
   }
 
-  return { files, temporaryFile };
+  return {
+    files,
+    temporaryFile,
+    storedFiles: () => namesUnder(ownFolder),
+    temporaryFiles: () => namesUnder(temporaryFolder),
+  };
 }

@@ -15,7 +15,8 @@ import { createTransfers } from './transfers';
 /** A phone for Node. What would leave the app (sharing, printing) is a mock that records its calls. */
 export function createTestPhone(apiUrl: string) {
   const folder = mkdtempSync(join(tmpdir(), 'pinweek-phone-'));
-  const { files, temporaryFile } = createStorage(folder);
+  const storage = createStorage(folder);
+  const { files, temporaryFile } = storage;
   const sqlite = new Database();
   const shares = createInbox<IncomingShare>();
   const push = createFakePush();
@@ -57,5 +58,5 @@ export function createTestPhone(apiUrl: string) {
     rmSync(folder, { recursive: true, force: true });
   }
 
-  return { device, push, temporaryFile, deliverShare: shares.deliver, erase };
+  return { device, push, storage, deliverShare: shares.deliver, erase };
 }

@@ -1,5 +1,5 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { openAppAs, physics, sample } from '../../../dev/testing/app';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openAppAs, physics, sample, tap } from '../../../dev/testing/app';
 import { madeUpBoard, madeUpNotice } from '../../../dev/testing/notices';
 import {
   expectListed,
@@ -16,7 +16,6 @@ import { tones } from '../../shared/theme';
 const busy = new ApiError('The server is busy.', 503, 'unavailable');
 const cannedBoard = () => jest.spyOn(noticeService, 'fetchNotices');
 const pageOf = (...notices) => ({ notices, nextCursor: null });
-const retry = async () => userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -38,7 +37,7 @@ test('staff switch between the spaces', async () => {
   await openAppAs(staff);
   await expectListed(['For UG']);
 
-  await userEvent.press(screen.getByRole('radio', { name: 'PG' }));
+  await tap('PG', 'radio');
 
   await expectListed(['For PG']);
 });
@@ -116,7 +115,7 @@ test('a board that failed to load says why, and Retry loads it', async () => {
   await screen.findByText('The server is busy.');
 
   board.mockRestore();
-  await retry();
+  await tap('Retry');
 
   await expectListed(['Lab moved']);
 });
@@ -154,7 +153,7 @@ describe('a board of more than one page', () => {
     board.mockRejectedValueOnce(busy);
     fireEvent(noticeList(), 'endReached');
 
-    await retry();
+    await tap('Retry');
 
     await waitFor(() => expect(listedTitles()).toHaveLength(70));
   });

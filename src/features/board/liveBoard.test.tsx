@@ -2,7 +2,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { openAppAs, physics, returnToApp } from '../../../dev/testing/app';
 import {
   expectListed,
-  fetchesEnded,
   holdReplies,
   listedTitles,
   openLiveAppAs,
@@ -121,11 +120,9 @@ test('a count change draws one card again', async () => {
 });
 
 test('a notice drops off the screen as it expires', async () => {
-  jest.useFakeTimers({ advanceTimers: true });
   const { notice } = await openBoardWithNotice();
-  jest.setSystemTime(Date.parse(notice.expiresAt) - 12_000);
+  jest.useFakeTimers({ now: Date.parse(notice.expiresAt) - 12_000 });
   await returnToApp();
-  await fetchesEnded();
   expect(listedTitles()).toEqual(['Lab moved']);
 
   await act(() => jest.advanceTimersByTimeAsync(12_000));

@@ -9,6 +9,7 @@ import {
   restartApp,
   returnToApp,
   sample,
+  setPhoneDate,
 } from '../../../dev/testing/app';
 import {
   expectListed,
@@ -87,11 +88,10 @@ test('saved notices show while a slow board is still on its way', async () => {
 });
 
 test("an expired notice leaves the board and the disk by the phone's clock, even offline", async () => {
-  jest.useFakeTimers({ advanceTimers: true });
   const { notice } = await studentWhoReadTimetable();
   await goOffline();
 
-  jest.setSystemTime(Date.parse(notice.expiresAt));
+  setPhoneDate(Date.parse(notice.expiresAt));
   await returnToApp();
 
   await expectListed([]);

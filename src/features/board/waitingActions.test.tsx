@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { goOffline, goOnline, openAppAs, physics, sample } from '../../../dev/testing/app';
+import { act, screen } from '@testing-library/react-native';
+import { goOffline, goOnline, openAppAs, physics, sample, tap } from '../../../dev/testing/app';
 import {
   expectListed,
   listedTitles,
@@ -45,7 +45,7 @@ test('a queued notice shows only in its own spaces', async () => {
   await goOffline();
   await post();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'PG' }));
+  await tap('PG', 'radio');
 
   await expectListed([]);
 });

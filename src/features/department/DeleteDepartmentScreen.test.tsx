@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { ownerOf } from '../../../dev/testing/app';
-import { openFromSettings, see, tap, type } from './testing/steps';
+import { ownerOf, see, tap, type } from '../../../dev/testing/app';
+import { openFromSettings } from './testing/steps';
 
 test('nothing can be deleted until the whole name is typed', async () => {
   await openFromSettings(await ownerOf('Physics'), 'Delete department');

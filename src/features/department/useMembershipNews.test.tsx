@@ -1,5 +1,13 @@
-import { colleagueOf, openAppAs, ownerOf, restartApp, studentOf } from '../../../dev/testing/app';
-import { see, seeNo, tap } from './testing/steps';
+import {
+  colleagueOf,
+  openAppAs,
+  ownerOf,
+  restartApp,
+  see,
+  seeNo,
+  studentOf,
+  tap,
+} from '../../../dev/testing/app';
 
 let owner, student, department;
 beforeEach(async () => {

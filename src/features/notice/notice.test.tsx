@@ -1,7 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { physics, returnToApp, sample, studentOf } from '../../../dev/testing/app';
+import {
+  physics,
+  returnToApp,
+  sample,
+  setPhoneDate,
+  studentOf,
+  tap,
+} from '../../../dev/testing/app';
 import {
   expectListed,
   goBack,
@@ -73,7 +80,7 @@ test('an edit shows on the open notice, marked Edited', async () => {
 test('a link in the text opens when tapped', async () => {
   await studentOpens({ body: 'Sign up at https://example.edu/lab.' });
 
-  await userEvent.press(screen.getByRole('link'));
+  fireEvent.press(screen.getByRole('link'));
 
   expect(Linking.openURL).toHaveBeenCalledWith('https://example.edu/lab');
 });
@@ -83,16 +90,15 @@ test('a notice deleted while open says so, and leads back to the board', async (
 
   await staff.deleteNotice(notice);
   await screen.findByText('This notice is no longer here');
-  await userEvent.press(screen.getByRole('button', { name: 'Back to the board' }));
+  await tap('Back to the board');
 
   await expectListed([]);
 });
 
 test('a notice that expires while open says so', async () => {
-  jest.useFakeTimers({ advanceTimers: true });
   const { notice } = await studentOpens();
 
-  jest.setSystemTime(Date.parse(notice.expiresAt));
+  setPhoneDate(Date.parse(notice.expiresAt));
   await returnToApp();
 
   expect(await screen.findByText('This notice has expired')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   goOffline,
   goOnline,
@@ -7,6 +7,7 @@ import {
   ownerOf,
   restartApp,
   returnToApp,
+  tap,
 } from '../../../dev/testing/app';
 import { device } from '../../shared/device';
 import { holdCalls } from '../../shared/offline/queue/testing/network';
@@ -14,12 +15,10 @@ import { draftFile, queued } from '../../shared/offline/queue/testing/requests';
 
 const FORBIDDEN = { code: 'forbidden', message: 'Only staff can do that.' };
 
-const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-
 async function openPendingSync() {
   const staff = await ownerOf('Physics');
   await openAppAs(staff);
-  await press('Pending sync');
+  await tap('Pending sync');
   return staff;
 }
 
@@ -87,7 +86,7 @@ test('a queued action is still counted and listed after a restart', async () => 
   await queued.post();
 
   await restartApp();
-  await press('Pending sync, 1 waiting');
+  await tap('Pending sync, 1 waiting');
 
   expect(await screen.findByText('Post “Lab moved”')).toBeOnTheScreen();
 });
@@ -131,7 +130,7 @@ test('Retry sends a failed action', async () => {
   const staff = await openPendingSync();
   const id = await refusedPost();
 
-  await press('Retry: Post “Lab moved”');
+  await tap('Retry: Post “Lab moved”');
 
   await screen.findByText('Done');
   expect(await staff.board()).toMatchObject([{ id }]);
@@ -141,9 +140,9 @@ test('Discard asks first, and then removes the action', async () => {
   await openPendingSync();
   await refusedPost();
 
-  await press('Discard: Post “Lab moved”');
+  await tap('Discard: Post “Lab moved”');
   await screen.findByText('Discard this notice?');
-  await press('Discard');
+  await tap('Discard');
 
   await waitFor(() => expect(screen.queryByText('Post “Lab moved”')).toBeNull());
 });

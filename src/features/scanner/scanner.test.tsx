@@ -9,7 +9,6 @@ import {
   staffScanning,
   staffWithPages,
   tapInGrid,
-  temporaryFiles,
 } from './testing/steps';
 import { MB } from '@pinweek/contract';
 import { waitFor } from '@testing-library/react-native';
@@ -24,6 +23,7 @@ import {
   see,
   tap,
   temporaryFile,
+  temporaryFiles,
 } from '../../../dev/testing/app';
 import { device } from '../../shared/device';
 

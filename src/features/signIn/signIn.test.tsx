@@ -1,5 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { openApp, restartApp, see, tap, type } from '../../../dev/testing/app';
+import { screen, waitFor } from '@testing-library/react-native';
+import { openApp, restartApp, see, setPhoneDate, tap, type } from '../../../dev/testing/app';
 import { EMAILED_CODE, startFakeAccountServer } from '../../../dev/testing/fakeAccountServer';
 import { device } from '../../shared/device';
 
@@ -106,11 +106,10 @@ test('an unreachable server keeps the code for Retry', async () => {
 });
 
 test('a new code can be asked for after half a minute', async () => {
-  jest.useFakeTimers({ advanceTimers: true });
   await askForCode();
   await see(/Resend in/);
 
-  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  setPhoneDate(Date.now() + 30_000);
   await tap('Resend code');
 
   await see('We sent a new code.');

@@ -3,7 +3,15 @@ import { impactAsync } from 'expo-haptics';
 import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { goOffline, goOnline, openAppAs, see, tap, type } from '../../../dev/testing/app';
+import {
+  goOffline,
+  goOnline,
+  openAppAs,
+  see,
+  setPhoneDate,
+  tap,
+  type,
+} from '../../../dev/testing/app';
 import { readClock } from '../../store/clock';
 import { device } from '../device';
 import { boardWithNotice, openMenuOf, openNotice, QUESTION, seeNoMenu } from './testing/steps';
@@ -81,7 +89,7 @@ describe('an open menu', () => {
     'a swipe down': () => swipe('head-swipe', { translationY: 150, velocityY: 0 }),
     'a flick down its list': () => swipe('list-swipe', { translationY: 30, velocityY: 900 }),
     "the system's Back or escape": Platform.select({
-      android: () => act(() => DeviceEventEmitter.emit('hardwareBackPress')),
+      android: () => act(async () => DeviceEventEmitter.emit('hardwareBackPress')),
       ios: () => fireEvent(screen.getByTestId('menu'), 'accessibilityEscape'),
     }),
   };
@@ -139,7 +147,7 @@ describe('a menu closes and says why', () => {
   test('when its notice expires', async () => {
     await openMenuOf('Lab moved');
 
-    jest.useFakeTimers({ advanceTimers: true, now: Date.parse(notice.expiresAt) });
+    setPhoneDate(Date.parse(notice.expiresAt));
     act(readClock);
 
     await see('That notice has expired.');

@@ -16,11 +16,12 @@ import {
   quitApp,
   restartApp,
   sample,
+  see,
+  setPhoneDate,
   shareIntoApp,
   signInPhoneAs,
   staffComposing,
   storedFiles,
-  see,
   tap,
   tapSpace,
   temporaryFiles,
@@ -111,7 +112,7 @@ test('a share that nobody signs in for is dropped after a day', async () => {
   const share = await shareIntoApp(timetable);
   await waitFor(() => expect(share.release).toHaveBeenCalled());
 
-  jest.useFakeTimers({ advanceTimers: true, now: Date.now() + 24 * 3600_000 });
+  setPhoneDate(Date.now() + 24 * 3600_000);
   await restartApp();
 
   await waitFor(() => expect(storedFiles()).toEqual([]));

@@ -1,7 +1,4 @@
 /** What staff do in Compose, and what it leaves on the phone and the server. */
-import { existsSync, readdirSync } from 'node:fs';
-import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { willPick } from './pickers';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openAppAs, ownerOf, tap, type } from '../../../../dev/testing/app';
@@ -39,18 +36,6 @@ export async function postAs(staff, title = 'Lab moved') {
   await screen.findByText('Notice posted');
   return (await staff.board())[0];
 }
-
-function filesUnder(folder) {
-  if (!existsSync(folder)) return [];
-  const entries = readdirSync(folder, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).map(({ name }) => name);
-}
-
-const storageFolder = () => fileURLToPath(device().files.uriOf('.'));
-
-/** Every file in the app's own storage, and in the system's temporary folder. */
-export const storedFiles = () => filesUnder(storageFolder());
-export const temporaryFiles = () => filesUnder(join(storageFolder(), '../temporary'));
 
 export const attachmentIsReady = () => button('Remove');
 

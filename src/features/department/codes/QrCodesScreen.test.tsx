@@ -1,10 +1,10 @@
 import { readJoinCode } from '@pinweek/contract';
 import { waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
-import { goOffline, goOnline, ownerOf, studentOf } from '../../../../dev/testing/app';
+import { goOffline, goOnline, ownerOf, see, studentOf, tap } from '../../../../dev/testing/app';
 import { device } from '../../../shared/device';
 import { A4 } from '../../../shared/device/media';
-import { openQrCodesAs, see, tap } from '../testing/steps';
+import { openQrCodesAs } from '../testing/steps';
 import { formatCode } from './formatCode';
 
 let staff;

@@ -5,8 +5,11 @@ import {
   openAppAs,
   regainServer,
   restartApp,
+  see,
+  tap,
+  type,
 } from '../../../../dev/testing/app';
-import { see, seeBoardOf, tap, type } from '../testing/steps';
+import { seeBoardOf } from '../testing/steps';
 
 async function create(name) {
   await type('Department name', name);

@@ -4,10 +4,14 @@ import {
   openAppAs,
   ownerOf,
   restartApp,
+  see,
+  seeNo,
   studentOf,
+  tap,
+  type,
   unusedEmail,
 } from '../../../../dev/testing/app';
-import { openMembersAs, see, seeBoardOf, seeNo, tap, type } from '../testing/steps';
+import { openMembersAs, seeBoardOf } from '../testing/steps';
 
 let owner;
 beforeEach(async () => {

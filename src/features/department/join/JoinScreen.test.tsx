@@ -9,9 +9,13 @@ import {
   openAppAs,
   ownerOf,
   returnToApp,
+  see,
+  seeNo,
   setCameraAccess,
+  tap,
+  type,
 } from '../../../../dev/testing/app';
-import { scan, see, seeBoardOf, seeNo, tap, type } from '../testing/steps';
+import { scan, seeBoardOf } from '../testing/steps';
 
 let staff, student, pgCode;
 beforeEach(async () => {

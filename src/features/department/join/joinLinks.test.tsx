@@ -9,9 +9,13 @@ import {
   openAppAs,
   ownerOf,
   restartApp,
+  see,
+  seeNo,
+  tap,
+  type,
   unusedEmail,
 } from '../../../../dev/testing/app';
-import { see, seeBoardOf, seeNo, tap, type } from '../testing/steps';
+import { seeBoardOf } from '../testing/steps';
 
 let link;
 beforeEach(async () => {

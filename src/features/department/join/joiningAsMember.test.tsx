@@ -1,8 +1,8 @@
 import { joinLink } from '@pinweek/contract';
 import { randomUUID } from 'expo-crypto';
-import { colleagueOf, ownerOf, studentOf } from '../../../../dev/testing/app';
+import { colleagueOf, ownerOf, see, studentOf, tap } from '../../../../dev/testing/app';
 import { enqueue } from '../../../shared/offline/queue';
-import { openFromSettings, scan, see, seeBoardOf, tap } from '../testing/steps';
+import { openFromSettings, scan, seeBoardOf } from '../testing/steps';
 
 let physics, chemistry;
 beforeEach(async () => {

@@ -1,8 +1,17 @@
 import { PAGE_SIZE } from '@pinweek/contract';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { colleagueOf, goOffline, ownerOf, studentOf } from '../../../../dev/testing/app';
-import { openMembersAs, see, seeNo, tap, type } from '../testing/steps';
+import {
+  colleagueOf,
+  goOffline,
+  ownerOf,
+  see,
+  seeNo,
+  studentOf,
+  tap,
+  type,
+} from '../../../../dev/testing/app';
+import { openMembersAs } from '../testing/steps';
 
 let owner, mira;
 beforeEach(async () => {

@@ -1,17 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openAppAs } from '../../../../dev/testing/app';
-
-export const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
-export const seeNo = (text) =>
-  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
-
-export async function tap(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-export async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openAppAs, tap } from '../../../../dev/testing/app';
 
 export async function scan(data) {
   fireEvent(await screen.findByTestId('camera'), 'barcodeScanned', { type: 'qr', data });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 import { goOffline, physics, sample, see, tap } from '../../../../dev/testing/app';
 import { exitFullscreen } from '../../../../dev/testing/jest/players';
@@ -107,7 +107,7 @@ describe('audio', () => {
     await expectPlayer({ playing: true });
 
     await tap('Actions for this notice');
-    await userEvent.press(await screen.findByText('Edit'));
+    fireEvent.press(await screen.findByText('Edit'));
 
     await expectPlayer({ playing: false });
     expect(player().isReleased).toBe(false);

@@ -81,9 +81,10 @@ describe("a student's comment", () => {
   test('is kept whole when it is too long, with the limit shown', async () => {
     const essay = 'a'.repeat(MAX_LENGTH.comment + 1);
 
-    await send(essay);
+    await type(FIELD, essay);
 
     await see('A comment can have at most 1000 characters.');
+    expect(screen.getByRole('button', { name: 'Send comment' })).toBeDisabled();
     await seeInField(essay);
   });
 

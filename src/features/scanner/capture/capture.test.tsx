@@ -9,11 +9,16 @@ import {
   staffScanning,
   takePictureAsync,
   tapInGrid,
-  temporaryFiles,
 } from '../testing/steps';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
-import { returnToApp, see, setCameraAccess, tap } from '../../../../dev/testing/app';
+import {
+  returnToApp,
+  see,
+  setCameraAccess,
+  tap,
+  temporaryFiles,
+} from '../../../../dev/testing/app';
 import { device } from '../../../shared/device';
 import { imaging } from '../testing/standIns';
 
@@ -46,7 +51,7 @@ test('a shot that never comes back frees the shutter, and no second one overlaps
   jest.useFakeTimers({ advanceTimers: true });
 
   await tap('Take photo');
-  await tap('Take photo');
+  fireEvent.press(screen.getByRole('button', { name: 'Take photo' }));
   await act(() => jest.advanceTimersByTimeAsync(10_000));
 
   await see("The camera didn't take that photo. Try again.");

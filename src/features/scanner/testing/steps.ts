@@ -1,7 +1,4 @@
 /** What staff do in the scanner. Import this before anything that loads the app. */
-import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { openAppAs, ownerOf, see, seeNo, tap } from '../../../../dev/testing/app';
@@ -100,6 +97,3 @@ export async function printedPages() {
 export const printedWords = async () => (await printedPages()).map(({ word }) => word);
 
 export const scanFilesOf = ({ user }) => device().files.list(`scans/${user.id}`);
-
-export const temporaryFiles = () =>
-  readdirSync(join(fileURLToPath(device().files.uriOf('.')), '../temporary'));

@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
   fakePush,
@@ -9,13 +9,12 @@ import {
   physics,
   restartApp,
   returnToApp,
+  tap,
 } from '../../../../dev/testing/app';
 import { queryClient } from '../../api/queryClient';
 import { usePushPermission } from './usePushPermission';
 
 const REASON = /Pinweek can tell you when Physics posts one/;
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 describe('the offer of notifications', () => {
   beforeEach(() => {
@@ -35,14 +34,14 @@ describe('the offer of notifications', () => {
   test("leads to the system's prompt when accepted", async () => {
     await openAppAs((await physics()).ug);
 
-    await press('Turn on notifications');
+    await tap('Turn on notifications');
 
     await waitFor(() => expect(fakePush().permission).toBe('granted'));
   });
 
   test('is not repeated after "Not now", and leaves the system\'s prompt unspent', async () => {
     await openAppAs((await physics()).ug);
-    await press('Not now');
+    await tap('Not now');
 
     await restartApp();
 

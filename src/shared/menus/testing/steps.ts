@@ -1,5 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
-import { openAppAs, ownerOf, studentOf, tap } from '../../../../dev/testing/app';
+import { ownerOf, studentOf, tap } from '../../../../dev/testing/app';
+import { openLiveAppAs } from '../../../../dev/testing/reading';
 
 export const QUESTION = 'Which room?';
 export const REFUSAL = { code: 'forbidden', message: 'Only staff can do that.' };
@@ -21,7 +22,7 @@ export async function openNotice() {
 }
 
 export async function openNoticeAs(person) {
-  await openAppAs(person);
+  await openLiveAppAs(person);
   await openNotice();
 }
 
