@@ -1,16 +1,23 @@
 import type { Locator } from '@playwright/test';
 import { expect, physics, test } from './support';
 
-/** The second tap goes to the same spot, whatever is there by then. */
+/**
+ * The second tap goes to the same spot, whatever is there by then. The phone's clock stands still
+ * between the two, so that they are a double tap on a slow computer too.
+ */
 async function doubleTap(target: Locator) {
+  const phone = target.page();
+  await target.click({ trial: true });
+  await phone.clock.pauseAt(Date.now() + 10_000);
   await target.dblclick({ delay: 30 });
-  await expect(target.page().getByTestId('tap-shield')).toBeHidden();
+  await phone.clock.resume();
+  await expect(phone.getByTestId('tap-shield')).toBeHidden();
 }
 
 test('a double tap on ⋯ leaves the menu open', async ({ openPhone }) => {
   const { staff } = await physics();
   await staff.post({ title: 'Lab moved' });
-  const phone = await openPhone(staff);
+  const phone = await openPhone(staff, { clockCanPause: true });
 
   await doubleTap(phone.getByRole('button', { name: 'Actions for Lab moved' }));
   await phone.getByRole('menuitem', { name: 'Turn comments off' }).tap();
@@ -21,7 +28,7 @@ test('a double tap on ⋯ leaves the menu open', async ({ openPhone }) => {
 test('a double tap on Delete does not answer its question', async ({ openPhone }) => {
   const { staff } = await physics();
   await staff.post({ title: 'Lab moved' });
-  const phone = await openPhone(staff);
+  const phone = await openPhone(staff, { clockCanPause: true });
   await phone.getByRole('button', { name: 'Actions for Lab moved' }).tap();
 
   await doubleTap(phone.getByRole('menuitem', { name: 'Delete' }));

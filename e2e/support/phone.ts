@@ -19,13 +19,14 @@ export interface PhoneOptions {
   width?: number;
   height?: number;
   cameraAllowed?: boolean;
+  clockCanPause?: boolean;
 }
 
 /** A browser context of its own with the app open: a Playwright page, plus what a phone can do. */
 export async function openPhone(
   browser: Browser,
   person: Person | null,
-  { width = 390, height = 844, cameraAllowed = true }: PhoneOptions = {},
+  { width = 390, height = 844, cameraAllowed = true, clockCanPause = false }: PhoneOptions = {},
 ) {
   const link = await openLink(serverUrl());
   const folder = await mkdtemp(path.join(tmpdir(), 'pinweek-phone-'));
@@ -47,6 +48,7 @@ export async function openPhone(
     ],
     storageState: { cookies: [], origins: [{ origin: previewUrl(), localStorage }] },
   });
+  if (clockCanPause) await context.clock.install();
 
   const page = await context.newPage();
   const faults = watchForFaults(page);
