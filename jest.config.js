@@ -65,10 +65,11 @@ const IN_DETAIL = [
   'board/{liveBoard,offlineReading,waitingActions}',
   'compose/editing',
   'department/{useMembershipNews,join/joinLinks,join/joiningAsMember}',
-  'hooks/usePushes',
+  'hooks/push/*',
   'menus/{noticeMenu,commentMenu}',
-  'notice/{ReactionBar,comments/reading}',
+  'notice/{ReactionBar,comments/reading,attachment/downloading,attachment/playing}',
   'scanner/capture/capture',
+  'testing/app',
 ];
 
 module.exports = {

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { goOffline, openApp, sample, see, tap } from '../../dev/testing/app';
+import { goOffline, openApp, sample, see, setPhoneDate, tap } from '../../dev/testing/app';
 import { openNotice, searchFor } from '../../dev/testing/reading';
 import stores from '../../dev/testing/savedByVersion1/stores.json';
 import { http } from '../shared/api/http';
@@ -33,7 +33,7 @@ async function phoneHas(name) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers({ advanceTimers: true, now: Date.parse('2027-01-04T10:00:00Z') });
+  setPhoneDate(Date.parse('2027-01-04T10:00:00Z'));
   await device().tokens.write('a-saved-token');
   await phoneHas('user');
   await goOffline();

@@ -27,10 +27,12 @@ import {
 function fillStorage() {
   // What the app saves behind the screens fails too, and is reported.
   device().reportError.mockImplementation();
-  const save = AsyncStorage.setItem.getMockImplementation();
   AsyncStorage.setItem.mockRejectedValue(new Error('The disk is full.'));
-  return () => AsyncStorage.setItem.mockImplementation(save);
 }
+
+const saveItem = AsyncStorage.setItem.getMockImplementation();
+const freeStorage = () => void AsyncStorage.setItem.mockImplementation(saveItem);
+afterEach(freeStorage);
 
 describe('posting', () => {
   test('a notice reaches the server with its tidied text and chosen spaces', async () => {
@@ -182,14 +184,22 @@ describe('the draft', () => {
     expect(await field('Title')).toHaveDisplayValue('');
   });
 
-  test('a full phone says so, and the draft can be posted once there is room', async () => {
-    const staff = await staffComposing();
-    const freeStorage = fillStorage();
+  test('a full phone says that the draft is not saved', async () => {
+    await staffComposing();
+    fillStorage();
 
     await type('Title', 'Lab moved');
+
     await see(/This draft isn't saved/);
+  });
+
+  test('a post that a full phone refused can be sent once there is room', async () => {
+    const staff = await staffComposing();
+    fillStorage();
+    await type('Title', 'Lab moved');
     await tap('Post');
     expect(await screen.findByRole('alert')).toHaveTextContent(/storage may be full/);
+
     freeStorage();
     await tap('Post');
 
@@ -199,13 +209,12 @@ describe('the draft', () => {
 
   test('one that a full phone cannot keep stays on screen', async () => {
     await staffComposing();
-    const freeStorage = fillStorage();
+    fillStorage();
     await type('Title', 'Lab moved');
 
     await tap('Close');
     await tap('Keep draft');
     await see(/This couldn't be saved/);
-    freeStorage();
 
     expect(await field('Title')).toHaveDisplayValue('Lab moved');
   });

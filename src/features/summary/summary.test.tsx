@@ -5,7 +5,7 @@ import * as service from '../../shared/services/summary';
 const topNotice = (fields) => ({
   title: null,
   viewCount: 12,
-  createdAt: '2026-12-15T12:00:00Z',
+  createdAt: new Date(2026, 11, 15, 12).toISOString(),
   ...fields,
 });
 

@@ -12,9 +12,10 @@ import {
   tap,
   type,
 } from '../../../dev/testing/app';
+import { openNotice } from '../../../dev/testing/reading';
 import { readClock } from '../../store/clock';
 import { device } from '../device';
-import { boardWithNotice, openMenuOf, openNotice, QUESTION, seeNoMenu } from './testing/steps';
+import { boardWithNotice, openMenuOf, QUESTION, seeNoMenu } from './testing/steps';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -63,7 +64,7 @@ describe('a menu opens', () => {
   });
 
   test('from Notice detail', async () => {
-    await openNotice();
+    await openNotice(notice);
 
     await openMenuOf('this notice');
 
@@ -155,7 +156,7 @@ describe('a menu closes and says why', () => {
   });
 
   test('when its comment is hidden', async () => {
-    await openNotice();
+    await openNotice(notice);
     const comment = await tom.comment(notice, QUESTION);
     await openMenuOf("Tom Berg's comment");
     await seeMenuOf(QUESTION);

@@ -4,12 +4,14 @@ import {
   goOffline,
   goOnline,
   openAppAs,
+  restartApp,
   sample,
   see,
   seeNo,
   tap,
   type,
 } from '../../../dev/testing/app';
+import { openNotice } from '../../../dev/testing/reading';
 import { device } from '../device';
 import { holdCalls } from '../offline/queue/testing/network';
 import { queued } from '../offline/queue/testing/requests';
@@ -18,7 +20,6 @@ import {
   chooseFor,
   menuLabels,
   openMenuOf,
-  openNotice,
   REFUSAL,
   seeNoMenu,
   serverHas,
@@ -104,11 +105,18 @@ describe('staff', () => {
     ]);
   });
 
-  test('turn comments off, and on again', async () => {
+  test('turn comments off', async () => {
     await chooseFor('Lab moved', 'Turn comments off');
+
     await serverHas(mira.board, [{ commentsEnabled: false }]);
+  });
+
+  test('turn comments on again', async () => {
+    await staff.edit(notice, { commentsEnabled: false });
+    await restartApp();
 
     await chooseFor('Lab moved', 'Turn comments on');
+
     await serverHas(mira.board, [{ commentsEnabled: true }]);
   });
 
@@ -132,7 +140,7 @@ describe('staff', () => {
   });
 
   test('return to the board after deleting an open notice', async () => {
-    await openNotice();
+    await openNotice(notice);
 
     await chooseFor('this notice', 'Delete');
     await tap('Delete');

@@ -1,12 +1,8 @@
 import { PAGE_SIZE } from '@pinweek/contract';
 import { screen, waitFor } from '@testing-library/react-native';
 import { goOffline, goOnline, restartApp, see, seeNo, tap } from '../../../../dev/testing/app';
-import {
-  boardWithNotice,
-  openNotice,
-  openNoticeAs,
-  QUESTION,
-} from '../../../shared/menus/testing/steps';
+import { openNotice } from '../../../../dev/testing/reading';
+import { boardWithNotice, openNoticeAs, QUESTION } from '../../../shared/menus/testing/steps';
 import { readSavedComments } from '../../../shared/offline/cache';
 
 let staff, mira, tom, notice, comment;
@@ -92,7 +88,7 @@ test('loaded comments can be read offline after a restart', async () => {
   await goOffline();
 
   await restartApp();
-  await openNotice();
+  await openNotice(notice);
 
   await see(QUESTION);
 });

@@ -145,13 +145,20 @@ describe('adjusting a page', () => {
     expectTopLeftAt(14, 12);
   });
 
-  test('the corners reset to the whole photo, and from there to the page that was found', async () => {
+  test('the corners reset to the whole photo', async () => {
     await adjusting('one');
 
     await tap('Use the whole photo');
+
     expectTopLeftAt(0, 0);
+  });
+
+  test('the corners go back to the page that was found', async () => {
+    await adjusting('one');
+    await tap('Use the whole photo');
 
     await tap('Fit to the page');
+
     expectTopLeftAt(10, 10);
   });
 

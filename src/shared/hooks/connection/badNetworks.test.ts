@@ -1,7 +1,8 @@
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { renderHook, waitFor } from '@testing-library/react-native';
 import { physics } from '../../../../dev/testing/people';
 import { fakePush, signInPhoneAs } from '../../../../dev/testing/phone';
 import { useConnectionStore } from '../../../store/connection';
+import { TIMEOUT_MS } from '../../api/http';
 import { queryClient } from '../../api/queryClient';
 import { device } from '../../device';
 import { catchUpOnPushes } from '../../push';
@@ -36,25 +37,28 @@ test('each new network is tried at once', () => {
 });
 
 describe('on a network that blocks WebSockets', () => {
-  const waitAMinute = () => act(() => jest.advanceTimersByTimeAsync(60_000));
   let staff;
+
+  /** The clock then turns real, or it would time out the calls that follow. */
+  function letThreeTriesTimeOut() {
+    while (device().openSocket.mock.calls.length < 3) jest.advanceTimersToNextTimer();
+    jest.advanceTimersByTime(TIMEOUT_MS);
+    jest.useRealTimers();
+  }
 
   beforeEach(async () => {
     const people = await physics();
     staff = people.staff;
-    jest.spyOn(Math, 'random').mockReturnValue(0.5);
     jest.spyOn(device(), 'openSocket').mockImplementation(() => ({ close() {} }));
     await signInPhoneAs(people.ug);
     renderHook(() => [useSocket(people.ug.token), usePushDelivery()]);
     await catchUpOnPushes();
   });
 
-  afterEach(() => Math.random.mockRestore());
-
   test('what is on screen is still refreshed', async () => {
     queryClient.setQueryData(['notices'], []);
 
-    await waitAMinute();
+    letThreeTriesTimeOut();
 
     await waitFor(() => expect(queryClient.getQueryState(['notices']).isInvalidated).toBe(true));
   });
@@ -62,7 +66,7 @@ describe('on a network that blocks WebSockets', () => {
   test('a new notice is still pushed', async () => {
     await staff.post({ title: 'Lab moved' });
 
-    await waitAMinute();
+    letThreeTriesTimeOut();
 
     await waitFor(() => expect(fakePush().tray).toMatchObject([{ title: 'Lab moved' }]));
   });

@@ -1,6 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { ownerOf, studentOf, tap } from '../../../../dev/testing/app';
-import { openLiveAppAs } from '../../../../dev/testing/reading';
+import { openLiveAppAs, openNotice } from '../../../../dev/testing/reading';
 
 export const QUESTION = 'Which room?';
 export const REFUSAL = { code: 'forbidden', message: 'Only staff can do that.' };
@@ -16,14 +16,9 @@ export async function boardWithNotice() {
   return { staff, mira, tom, notice };
 }
 
-export async function openNotice() {
-  await tap('Lab moved');
-  await screen.findByTestId('comment-list');
-}
-
 export async function openNoticeAs(person) {
   await openLiveAppAs(person);
-  await openNotice();
+  await openNotice({ title: 'Lab moved' });
 }
 
 export const openMenuOf = (name) => tap(`Actions for ${name}`);
