@@ -78,19 +78,20 @@ test('the log says why a socket was refused', async () => {
 test('a write that is cut half way gets 503 and changes nothing', async () => {
   const { staff } = await emptyBoard();
   const notice = await staff.postNotice();
-  const waitingForLock = `SELECT FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'`;
+  const cutWhoeverWaits = `
+    SELECT pg_terminate_backend(pid)
+    FROM pg_stat_activity
+    WHERE datname = $1 AND wait_event_type = 'Lock'`;
 
-  let edit;
-  const holdingTheNotice = db.transaction(async (tx) => {
+  // The lock is held until the edit has failed, so that it cannot finish first.
+  const refusal = await db.transaction(async (tx) => {
     await tx.run(`LOCK notices IN SHARE MODE`);
-    edit = refusalOf(staff.edit(notice, { title: 'Lab cancelled' }));
-    await eventually(async () => expect(await db.run(waitingForLock, [name])).toBe(1));
-    await takeDatabaseDown();
+    const edit = refusalOf(staff.edit(notice, { title: 'Lab cancelled' }));
+    await eventually(async () => expect(await db.run(cutWhoeverWaits, [name])).toBeGreaterThan(0));
+    return edit;
   });
 
-  await expect(holdingTheNotice).rejects.toThrow();
-  expect(await edit).toMatchObject({ status: 503 });
-  await bringDatabaseBack();
+  expect(refusal).toMatchObject({ status: 503 });
   expect(await staff.open(notice)).toEqual(notice);
 });
 
