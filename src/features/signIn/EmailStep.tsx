@@ -1,7 +1,7 @@
 import { codeRequestSchema } from '@pinweek/contract';
 import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../../shared/components/SubmitButton';
-import { TextField } from '../../shared/components/TextField';
+import { EmailField } from '../../shared/components/EmailField';
 import { useRequestCode } from '../../shared/hooks/account/useAccount';
 import { useFormCheck } from '../../shared/hooks/ui/useFormCheck';
 import { BrandPage } from './BrandPage';
@@ -24,18 +24,14 @@ export function EmailStep({ email, onType, onSent }: Props) {
 
   return (
     <BrandPage title={t('signIn.email.title')} intro={t('signIn.email.intro')}>
-      <TextField
+      <EmailField
         label={t('signIn.email.label')}
         placeholder={t('signIn.email.placeholder')}
         value={email}
         error={form.errors.email}
         onChangeText={onType}
         onSubmitEditing={send}
-        inputMode="email"
         autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
       />
       <SubmitButton label={t('signIn.email.send')} mutation={request} onPress={send} />
     </BrandPage>

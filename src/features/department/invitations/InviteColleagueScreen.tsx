@@ -6,7 +6,7 @@ import { Form } from '../../../shared/components/Form';
 import { Header } from '../../../shared/components/Header';
 import { Screen } from '../../../shared/components/Screen';
 import { SubmitButton } from '../../../shared/components/SubmitButton';
-import { TextField } from '../../../shared/components/TextField';
+import { EmailField } from '../../../shared/components/EmailField';
 import { useSendInvitation } from '../../../shared/hooks/department/useInvitations';
 import { useFormCheck } from '../../../shared/hooks/ui/useFormCheck';
 import type { ScreenProps } from '../../../shared/routes';
@@ -44,18 +44,14 @@ export function InviteColleagueScreen({ navigation }: ScreenProps<'InviteColleag
             heading={t('department.invite.heading')}
             message={t('department.invite.intro')}
           />
-          <TextField
+          <EmailField
             label={t('department.invite.email')}
             placeholder={t('department.invite.placeholder')}
             value={email}
             error={form.errors.email}
             onChangeText={setEmail}
             onSubmitEditing={send}
-            inputMode="email"
             autoComplete="off"
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="send"
           />
         </Card>
       </Form>
